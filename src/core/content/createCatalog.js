@@ -1,0 +1,77 @@
+import {RANK_BANDS} from './constants';
+
+/** @import {BaseBuild, ContentPack, Emblem, Hero, HeroMeta, Item, RankBand, Spell, TierRow} from './generated/apiTypes' */
+
+/**
+ * @typedef {object} Catalog
+ * @property {ContentPack} pack
+ * @property {Hero[]} heroes Sorted by name.
+ * @property {Map<string, Hero>} heroesById
+ * @property {Map<string, Item>} itemsById
+ * @property {Map<string, Emblem>} emblemsById
+ * @property {Map<string, Spell>} spellsById
+ * @property {Map<string, HeroMeta>} metaByHeroId
+ * @property {Map<string, BaseBuild[]>} buildsByHeroId
+ * @property {Map<string, string[]>} counterIdsByHeroId For each hero, the heroes that beat it.
+ * @property {Record<RankBand, Map<string, TierRow>>} tierRowsByBand Each map is keyed by hero id.
+ */
+
+function indexBy(records, keyField) {
+    return new Map(records.map((record) => [record[keyField], record]));
+}
+
+function createEmptyListsByHeroId(pack) {
+    return new Map(pack.heroes.map((hero) => [hero.id, []]));
+}
+
+// Compares code units: on Hermes, each localeCompare call crosses into Java.
+function sortHeroesByName(heroes) {
+    return heroes
+        .map((hero) => ({hero, sortKey: hero.names.en.toLowerCase()}))
+        .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
+        .map(({hero}) => hero);
+}
+
+function indexBuilds(pack) {
+    const buildsByHeroId = createEmptyListsByHeroId(pack);
+    pack.baseBuilds.forEach((build) => buildsByHeroId.get(build.heroId).push(build));
+
+    return buildsByHeroId;
+}
+
+function indexCounters(pack) {
+    const counterIdsByHeroId = createEmptyListsByHeroId(pack);
+    pack.heroMeta.forEach((meta) => {
+        meta.counters.forEach((beatenHeroId) => counterIdsByHeroId.get(beatenHeroId).push(meta.heroId));
+    });
+
+    return counterIdsByHeroId;
+}
+
+function indexTierRows(pack) {
+    const tierRowsByBand = Object.fromEntries(RANK_BANDS.map((rankBand) => [rankBand, new Map()]));
+    pack.tierRows.forEach((tierRow) => tierRowsByBand[tierRow.rankBand].set(tierRow.heroId, tierRow));
+
+    return tierRowsByBand;
+}
+
+/**
+ * Builds the lookup indexes of a valid pack.
+ *
+ * @param {ContentPack} pack
+ * @returns {Catalog}
+ */
+export function createCatalog(pack) {
+    return {
+        pack,
+        heroes: sortHeroesByName(pack.heroes),
+        heroesById: indexBy(pack.heroes, 'id'),
+        itemsById: indexBy(pack.items, 'id'),
+        emblemsById: indexBy(pack.emblems, 'id'),
+        spellsById: indexBy(pack.spells, 'id'),
+        metaByHeroId: indexBy(pack.heroMeta, 'heroId'),
+        buildsByHeroId: indexBuilds(pack),
+        counterIdsByHeroId: indexCounters(pack),
+        tierRowsByBand: indexTierRows(pack),
+    };
+}

@@ -1,0 +1,187 @@
+// Generated from server/api/openapi.yaml by `npm run generate`. Do not edit.
+export interface paths {
+    "/content/pack": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Returns the pack with the highest version. */
+        get: operations["getContentPack"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+    schemas: {
+        Id: string;
+        /** @description A calendar date, such as 2026-12-30. */
+        IsoDate: string;
+        Percentage: number;
+        LocalizedText: {
+            en: string;
+            id: string;
+        };
+        /** @enum {string} */
+        Role: "tank" | "fighter" | "assassin" | "mage" | "marksman" | "support";
+        /** @enum {string} */
+        Lane: "gold" | "exp" | "mid" | "jungle" | "roam";
+        /** @enum {string} */
+        RankBand: "low" | "mid" | "high" | "top";
+        /** @enum {string} */
+        Tier: "S" | "A" | "B" | "C" | "D";
+        /** @enum {string} */
+        DamageType: "physical" | "magic" | "mixed";
+        /** @enum {string} */
+        ItemCategory: "attack" | "magic" | "defense" | "movement" | "jungle" | "roam";
+        Hero: {
+            id: components["schemas"]["Id"];
+            names: components["schemas"]["LocalizedText"];
+            /** @description Other names that players search by. */
+            aliases: string[];
+            roles: components["schemas"]["Role"][];
+            /** @description The recommended lane comes first. */
+            lanes: components["schemas"]["Lane"][];
+            damageType: components["schemas"]["DamageType"];
+            iconKey: components["schemas"]["Id"];
+        };
+        Item: {
+            id: components["schemas"]["Id"];
+            names: components["schemas"]["LocalizedText"];
+            category: components["schemas"]["ItemCategory"];
+            tags: components["schemas"]["Id"][];
+            /** @description Items with the same value do not stack. */
+            uniquePassive?: string;
+        };
+        Emblem: {
+            id: components["schemas"]["Id"];
+            names: components["schemas"]["LocalizedText"];
+            summary: components["schemas"]["LocalizedText"];
+        };
+        Spell: {
+            id: components["schemas"]["Id"];
+            names: components["schemas"]["LocalizedText"];
+            summary: components["schemas"]["LocalizedText"];
+        };
+        BuildItem: {
+            itemId: components["schemas"]["Id"];
+            reason: components["schemas"]["LocalizedText"];
+        };
+        BaseBuild: {
+            heroId: components["schemas"]["Id"];
+            lane: components["schemas"]["Lane"];
+            archetype: components["schemas"]["Id"];
+            emblemId: components["schemas"]["Id"];
+            spellId: components["schemas"]["Id"];
+            blessingId?: components["schemas"]["Id"];
+            /** @description In buy order. The first two are the core and are never replaced. */
+            items: components["schemas"]["BuildItem"][];
+        };
+        CounterRule: {
+            enemyTag: components["schemas"]["Id"];
+            archetypes: components["schemas"]["Id"][];
+            itemId: components["schemas"]["Id"];
+            replacesCategory: components["schemas"]["ItemCategory"];
+            reason: components["schemas"]["LocalizedText"];
+            weight: number;
+        };
+        HeroMeta: {
+            heroId: components["schemas"]["Id"];
+            tags: components["schemas"]["Id"][];
+            /** @description The heroes that this hero beats. */
+            counters: components["schemas"]["Id"][];
+            /** @description Symmetric across the pack. */
+            synergies: components["schemas"]["Id"][];
+        };
+        TierRow: {
+            heroId: components["schemas"]["Id"];
+            rankBand: components["schemas"]["RankBand"];
+            tier: components["schemas"]["Tier"];
+            winRate: components["schemas"]["Percentage"];
+            pickRate: components["schemas"]["Percentage"];
+            banRate: components["schemas"]["Percentage"];
+        };
+        ContentPack: {
+            version: number;
+            publishedAt: components["schemas"]["IsoDate"];
+            statisticsDate: components["schemas"]["IsoDate"];
+            gamePatch: string;
+            jungleSpellId: components["schemas"]["Id"];
+            defaultSpellId: components["schemas"]["Id"];
+            heroes: components["schemas"]["Hero"][];
+            items: components["schemas"]["Item"][];
+            emblems: components["schemas"]["Emblem"][];
+            spells: components["schemas"]["Spell"][];
+            baseBuilds: components["schemas"]["BaseBuild"][];
+            counterRules: components["schemas"]["CounterRule"][];
+            heroMeta: components["schemas"]["HeroMeta"][];
+            tierRows: components["schemas"]["TierRow"][];
+        };
+    };
+    responses: never;
+    parameters: never;
+    requestBodies: never;
+    headers: never;
+    pathItems: never;
+}
+export type Id = components['schemas']['Id'];
+export type IsoDate = components['schemas']['IsoDate'];
+export type Percentage = components['schemas']['Percentage'];
+export type LocalizedText = components['schemas']['LocalizedText'];
+export type Role = components['schemas']['Role'];
+export type Lane = components['schemas']['Lane'];
+export type RankBand = components['schemas']['RankBand'];
+export type Tier = components['schemas']['Tier'];
+export type DamageType = components['schemas']['DamageType'];
+export type ItemCategory = components['schemas']['ItemCategory'];
+export type Hero = components['schemas']['Hero'];
+export type Item = components['schemas']['Item'];
+export type Emblem = components['schemas']['Emblem'];
+export type Spell = components['schemas']['Spell'];
+export type BuildItem = components['schemas']['BuildItem'];
+export type BaseBuild = components['schemas']['BaseBuild'];
+export type CounterRule = components['schemas']['CounterRule'];
+export type HeroMeta = components['schemas']['HeroMeta'];
+export type TierRow = components['schemas']['TierRow'];
+export type ContentPack = components['schemas']['ContentPack'];
+export type $defs = Record<string, never>;
+export interface operations {
+    getContentPack: {
+        parameters: {
+            query?: never;
+            header?: {
+                /** @description The version that the client holds, as `7`, `"7"` or `W/"7"`. */
+                "If-None-Match"?: string;
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The latest pack. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ContentPack"];
+                };
+            };
+            /** @description The client holds the latest version. */
+            304: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+        };
+    };
+}
+

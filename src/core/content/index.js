@@ -1,0 +1,14 @@
+/** @typedef {import('./createCatalog').Catalog} Catalog */
+/** @typedef {import('./generated/apiTypes').ContentPack} ContentPack */
+/** @typedef {import('./generated/apiTypes').Hero} Hero */
+/** @typedef {import('./generated/apiTypes').Lane} Lane */
+/** @typedef {import('./generated/apiTypes').LocalizedText} LocalizedText */
+/** @typedef {import('./generated/apiTypes').RankBand} RankBand */
+/** @typedef {import('./generated/apiTypes').Role} Role */
+/** @typedef {import('./generated/apiTypes').TierRow} TierRow */
+
+export {LANES, RANK_BANDS, ROLES, TIERS} from './constants';
+export {createCatalog} from './createCatalog';
+export {findPackErrors} from './findPackErrors';
+export {isRefreshDue} from './isRefreshDue';
+export {MAX_PACK_BYTES, parsePack} from './parsePack';
