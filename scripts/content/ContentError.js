@@ -1,0 +1,11 @@
+/** A fault in a content table. Generators print its message without a stack trace. */
+export class ContentError extends Error {
+    /**
+     * @param {string} location A file path, or a row's `location`.
+     * @param {string} description
+     */
+    constructor(location, description) {
+        super(`${location}: ${description}`);
+        this.name = 'ContentError';
+    }
+}
