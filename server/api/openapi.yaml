@@ -4,7 +4,7 @@ info:
   version: 1.0.0
   description: >-
     Serves the content pack. Objects accept unknown fields, so an older app reads a newer pack.
-    A pack is at most 1,500,000 bytes of JSON.
+    A pack is at most 1,500,000 bytes of JSON. Every path also answers HEAD; other methods get 405.
 paths:
   /content/pack:
     get:
@@ -13,18 +13,94 @@ paths:
       parameters:
         - name: If-None-Match
           in: header
-          description: The version that the client holds, as `7`, `"7"` or `W/"7"`.
+          description: The version that the client holds, as `7`, `"7"` or `W/"7"`; a list of these; or `*`.
+          schema: {type: string}
+        - name: Accept-Encoding
+          in: header
+          description: The body is gzipped when this header accepts `gzip`, and uncompressed otherwise.
           schema: {type: string}
       responses:
         '200':
-          description: The latest pack.
+          description: The latest pack, as compact JSON.
+          headers:
+            ETag: {$ref: '#/components/headers/ETag'}
+            Cache-Control: {$ref: '#/components/headers/CacheControlPublic'}
+            Vary: {$ref: '#/components/headers/Vary'}
+            Content-Encoding:
+              description: Present when the body is gzipped.
+              schema: {type: string, enum: [gzip]}
           content:
             application/json:
               schema: {$ref: '#/components/schemas/ContentPack'}
         '304':
-          description: The client holds the latest version.
+          description: The client holds the latest version. The response has no body and no `Content-Encoding`.
+          headers:
+            ETag: {$ref: '#/components/headers/ETag'}
+            Cache-Control: {$ref: '#/components/headers/CacheControlPublic'}
+            Vary: {$ref: '#/components/headers/Vary'}
+        '404': {$ref: '#/components/responses/Error'}
+        '500': {$ref: '#/components/responses/Error'}
+  /health:
+    get:
+      operationId: getHealth
+      summary: Returns the state of this replica, without a database query.
+      responses:
+        '200':
+          description: The replica serves requests. A database outage does not change the status code.
+          headers:
+            Cache-Control: {$ref: '#/components/headers/CacheControlNoStore'}
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Health'}
+        '500': {$ref: '#/components/responses/Error'}
 components:
+  headers:
+    ETag:
+      description: The pack's version in double quotes, such as `"7"`.
+      required: true
+      schema: {type: string, pattern: '^"[1-9][0-9]*"$'}
+    CacheControlPublic:
+      description: A cache may reuse the pack for 60 s, and for one day more while the server fails.
+      required: true
+      schema: {type: string, enum: ['public, max-age=60, stale-if-error=86400']}
+    CacheControlNoStore:
+      required: true
+      schema: {type: string, enum: [no-store]}
+    Vary:
+      required: true
+      schema: {type: string, enum: [Accept-Encoding]}
+  responses:
+    Error:
+      description: The request failed, and `code` gives the cause.
+      headers:
+        Cache-Control: {$ref: '#/components/headers/CacheControlNoStore'}
+      content:
+        application/json:
+          schema: {$ref: '#/components/schemas/ApiError'}
   schemas:
+    ApiError:
+      type: object
+      required: [code, message]
+      properties:
+        code:
+          type: string
+          description: >-
+            `pack_not_published` and `route_not_found` have status 404, `method_not_allowed` has 405, and
+            `internal_error` has 500.
+          enum: [pack_not_published, route_not_found, method_not_allowed, internal_error]
+        message: {type: string, minLength: 1}
+    Health:
+      type: object
+      required: [status]
+      properties:
+        status:
+          type: string
+          description: '`degraded` means that the last database poll failed, so the pack may be stale.'
+          enum: [ok, degraded]
+        packVersion:
+          type: integer
+          description: The version that this replica serves. Absent until a pack is published.
+          minimum: 1
     Id:
       type: string
       minLength: 1

@@ -1,0 +1,57 @@
+package storage
+
+import (
+	"errors"
+	"fmt"
+
+	"github.com/golang-migrate/migrate/v4"
+	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
+	"github.com/golang-migrate/migrate/v4/source/iofs"
+	"github.com/jackc/pgerrcode"
+	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgx/v5/stdlib"
+
+	"lanecall/server/migrations"
+)
+
+// ErrNotMigrated means that a query used a table that the database lacks.
+var ErrNotMigrated = errors.New(`database schema is not migrated: run "lanecall-server migrate"`)
+
+// Migrate applies every pending migration and returns the resulting schema version.
+func (s *Store) Migrate() (schemaVersion uint, err error) {
+	source, err := iofs.New(migrations.Files, ".")
+	if err != nil {
+		return 0, fmt.Errorf("read migrations: %w", err)
+	}
+
+	// Not the store's pool: a failed WithInstance keeps its connection, which would block Store.Close.
+	db := stdlib.OpenDB(*s.pool.Config().ConnConfig)
+	defer db.Close()
+	driver, err := migratepgx.WithInstance(db, &migratepgx.Config{})
+	if err != nil {
+		return 0, fmt.Errorf("create migration table: %w", err)
+	}
+	defer driver.Close()
+
+	migrator, err := migrate.NewWithInstance("iofs", source, "pgx5", driver)
+	if err != nil {
+		return 0, fmt.Errorf("create migrator: %w", err)
+	}
+	if err := migrator.Up(); err != nil && !errors.Is(err, migrate.ErrNoChange) {
+		return 0, fmt.Errorf("apply migrations: %w", err)
+	}
+
+	schemaVersion, _, err = migrator.Version()
+	if err != nil {
+		return 0, fmt.Errorf("read schema version: %w", err)
+	}
+	return schemaVersion, nil
+}
+
+// mapUndefinedTable returns ErrNotMigrated for PostgreSQL's undefined_table error, and err otherwise.
+func mapUndefinedTable(err error) error {
+	if serverErr, ok := errors.AsType[*pgconn.PgError](err); ok && serverErr.Code == pgerrcode.UndefinedTable {
+		return ErrNotMigrated
+	}
+	return err
+}
