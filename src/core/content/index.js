@@ -10,5 +10,6 @@
 export {LANES, RANK_BANDS, ROLES, TIERS} from './constants';
 export {createCatalog} from './createCatalog';
 export {findPackErrors} from './findPackErrors';
+export {hasHeroTag} from './hasHeroTag';
 export {isRefreshDue} from './isRefreshDue';
 export {MAX_PACK_BYTES, parsePack} from './parsePack';

@@ -1,0 +1,89 @@
+/** @typedef {'allies' | 'enemies' | 'bans'} SlotGroup */
+/** @typedef {{slotGroup: SlotGroup, slotIndex: number}} Slot */
+
+/**
+ * @typedef {object} DraftState
+ * @property {(string | null)[]} allies
+ * @property {(import('core/content').Lane | null)[]} allyLanes
+ * @property {boolean[]} laneManual
+ * @property {(string | null)[]} enemies
+ * @property {(string | null)[]} bans
+ * @property {number} myIndex
+ * @property {'allies' | 'enemies' | null} firstPickGroup The team that picks first, inferred from the entry order.
+ */
+
+/** Slots a team. */
+export const TEAM_SIZE = 5;
+
+const BAN_SLOT_COUNT = 10;
+
+/**
+ * In the order that a draft fills them.
+ *
+ * @type {SlotGroup[]}
+ */
+export const SLOT_GROUPS = ['bans', 'allies', 'enemies'];
+
+/** @returns {DraftState} */
+export function createEmptyDraft() {
+    return {
+        allies: Array(TEAM_SIZE).fill(null),
+        allyLanes: Array(TEAM_SIZE).fill(null),
+        laneManual: Array(TEAM_SIZE).fill(false),
+        enemies: Array(TEAM_SIZE).fill(null),
+        bans: Array(BAN_SLOT_COUNT).fill(null),
+        myIndex: 0,
+        firstPickGroup: null,
+    };
+}
+
+/**
+ * Returns the heroes entered in a group, in slot order.
+ *
+ * @param {DraftState} draft
+ * @param {SlotGroup} slotGroup
+ * @returns {string[]}
+ */
+export function listHeroIds(draft, slotGroup) {
+    return draft[slotGroup].filter((heroId) => heroId !== null);
+}
+
+/**
+ * Maps each picked or banned hero to its group. A hero that is absent is free.
+ *
+ * @param {DraftState} draft
+ * @returns {Map<string, SlotGroup>}
+ */
+export function indexSlotGroupsByHeroId(draft) {
+    return new Map(
+        SLOT_GROUPS.flatMap((slotGroup) => listHeroIds(draft, slotGroup).map((heroId) => [heroId, slotGroup])),
+    );
+}
+
+/**
+ * Returns the group's first empty slot, or null when it is full.
+ *
+ * @param {DraftState} draft
+ * @param {SlotGroup} slotGroup
+ * @returns {Slot | null}
+ */
+export function findEmptySlot(draft, slotGroup) {
+    const slotIndex = draft[slotGroup].indexOf(null);
+
+    return slotIndex === -1 ? null : {slotGroup, slotIndex};
+}
+
+/**
+ * Returns true when the draft has no hero and no lane.
+ *
+ * @param {DraftState} draft
+ * @returns {boolean}
+ */
+export function isDraftEmpty(draft) {
+    return indexSlotGroupsByHeroId(draft).size === 0 && draft.allyLanes.every((lane) => lane === null);
+}
+
+/** Returns a copy of `draft` with `value` at `slotIndex` of the array `field`. */
+export function updateSlot(draft, field, slotIndex, value) {
+    return {...draft, [field]: draft[field].map((currentValue, index) => (index === slotIndex ? value : currentValue))};
+}

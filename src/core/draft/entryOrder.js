@@ -1,0 +1,62 @@
+import {findEmptySlot, listHeroIds} from './draftState';
+
+/** @import {DraftState, Slot} from './draftState' */
+
+const TEAM_GROUPS = ['allies', 'enemies'];
+
+/** The slot indexes that each turn fills. Teams alternate, which gives the order 1-2-2-2-2-1. */
+const SLOT_INDEXES_BY_TURN = [[0], [0, 1], [1, 2], [2, 3], [3, 4], [4]];
+
+function findNextPickSlot(draft, firstPickGroup) {
+    const secondPickGroup = firstPickGroup === 'allies' ? 'enemies' : 'allies';
+    const pickOrder = SLOT_INDEXES_BY_TURN.flatMap((slotIndexes, turnIndex) =>
+        slotIndexes.map((slotIndex) => ({
+            slotGroup: turnIndex % 2 === 0 ? firstPickGroup : secondPickGroup,
+            slotIndex,
+        })),
+    );
+
+    return pickOrder.find(({slotGroup, slotIndex}) => draft[slotGroup][slotIndex] === null) ?? null;
+}
+
+function isMySlot(draft, {slotGroup, slotIndex}) {
+    return slotGroup === 'allies' && slotIndex === draft.myIndex;
+}
+
+/** Returns the first-pick team implied by entering a hero in `slot` of `draft`. */
+export function inferFirstPickGroup(draft, slot) {
+    if (slot.slotGroup === 'bans' || draft[slot.slotGroup][slot.slotIndex] !== null) {
+        return draft.firstPickGroup;
+    }
+
+    // Players enter their own hero early to see its build, so it counts only as the opening pick after the bans.
+    if (isMySlot(draft, slot)) {
+        const isOpeningPick = slot.slotIndex === 0 && listHeroIds(draft, 'bans').length > 0;
+
+        return draft.firstPickGroup ?? (isOpeningPick ? 'allies' : null);
+    }
+
+    // A pick that only one of the two orders expects corrects an earlier inference.
+    const consistentGroups = TEAM_GROUPS.filter((group) => findNextPickSlot(draft, group).slotGroup === slot.slotGroup);
+
+    return consistentGroups.length === 1 ? consistentGroups[0] : (draft.firstPickGroup ?? slot.slotGroup);
+}
+
+/**
+ * Returns the slot that the panel's picker advances to after filling `filledSlot`, or null when it returns to the
+ * suggestions: the player's own empty slot is next, or the picks are complete.
+ *
+ * @param {DraftState} draft The draft with `filledSlot` filled.
+ * @param {Slot} filledSlot
+ * @returns {Slot | null}
+ */
+export function findNextEntrySlot(draft, filledSlot) {
+    if (filledSlot.slotGroup === 'bans' && draft.bans.includes(null)) {
+        return findEmptySlot(draft, 'bans');
+    }
+
+    const nextSlot = findNextPickSlot(draft, draft.firstPickGroup ?? 'allies');
+    const isMyTurn = nextSlot !== null && draft.firstPickGroup !== null && isMySlot(draft, nextSlot);
+
+    return isMyTurn ? null : nextSlot;
+}

@@ -1,0 +1,54 @@
+/** @import {Catalog, Lane} from 'core/content' */
+
+/**
+ * @typedef {object} Preparation
+ * @property {string} id
+ * @property {string} heroId
+ * @property {Lane} lane
+ * @property {string} emblemId
+ * @property {string} spellId
+ * @property {string} updatedAt
+ */
+
+/**
+ * Returns the identity of a Preparation: there is one entry for each hero and lane.
+ *
+ * @param {{heroId: string, lane: Lane}} preparation
+ * @returns {string}
+ */
+export function getPreparationKey({heroId, lane}) {
+    return `${heroId}/${lane}`;
+}
+
+/**
+ * @param {Preparation[]} preparations
+ * @param {{heroId: string, lane: Lane}} heroAndLane
+ * @returns {Preparation | undefined}
+ */
+export function findPreparation(preparations, {heroId, lane}) {
+    return preparations.find((preparation) => preparation.heroId === heroId && preparation.lane === lane);
+}
+
+/**
+ * Returns false when the Preparation cites an id that the catalog lacks.
+ *
+ * @param {Catalog} catalog
+ * @param {Preparation} preparation
+ * @returns {boolean}
+ */
+export function isPreparationUsable(catalog, {heroId, emblemId, spellId}) {
+    return catalog.heroesById.has(heroId) && catalog.emblemsById.has(emblemId) && catalog.spellsById.has(spellId);
+}
+
+/**
+ * Returns the usable Preparations, ordered by hero and lane.
+ *
+ * @param {Catalog} catalog
+ * @param {Preparation[]} preparations
+ * @returns {Preparation[]}
+ */
+export function listUsablePreparations(catalog, preparations) {
+    return preparations
+        .filter((preparation) => isPreparationUsable(catalog, preparation))
+        .sort((first, second) => (getPreparationKey(first) < getPreparationKey(second) ? -1 : 1));
+}

@@ -1,0 +1,3 @@
+export {KEYPAD_KEYS, listHeroesForKey} from './keypad';
+export {listNeededLanes, rankLikelyHeroes} from './rankLikelyHeroes';
+export {searchHeroes} from './searchHeroes';

@@ -1,0 +1,66 @@
+import {LANES} from 'core/content';
+import {indexSlotGroupsByHeroId, listHeroIds, listOpenLanes} from 'core/draft';
+
+/** @import {Catalog, Hero, Lane, RankBand} from 'core/content' */
+/** @import {DraftState, SlotGroup} from 'core/draft' */
+
+/** Scales the likelihood of a hero whose lanes the team already has. */
+const COVERED_LANE_FACTOR = 0.1;
+const MIN_UNBANNED_SHARE = 0.01;
+
+/** Enemy lanes are not entered, so each enemy takes its first free lane, the least flexible hero first. */
+function estimateOpenEnemyLanes(catalog, draft) {
+    return listHeroIds(draft, 'enemies')
+        .map((heroId) => catalog.heroesById.get(heroId).lanes)
+        .sort((first, second) => first.length - second.length)
+        .reduce((openLanes, heroLanes) => {
+            const takenLane = heroLanes.find((lane) => openLanes.includes(lane));
+
+            return openLanes.filter((lane) => lane !== takenLane);
+        }, LANES);
+}
+
+/**
+ * Returns the lanes that a slot's hero is expected to play: the slot's own lane, or those its team lacks.
+ *
+ * @param {{catalog: Catalog, draft: DraftState, slotGroup: SlotGroup, slotIndex?: number}} options
+ * @returns {Lane[]} Empty for a ban.
+ */
+export function listNeededLanes({catalog, draft, slotGroup, slotIndex}) {
+    if (slotGroup === 'bans') {
+        return [];
+    }
+    if (slotGroup === 'enemies') {
+        return estimateOpenEnemyLanes(catalog, draft);
+    }
+    const slotLane = draft.allyLanes[slotIndex];
+
+    return slotLane ? [slotLane] : listOpenLanes(draft);
+}
+
+/**
+ * Returns the free heroes, likeliest first: by ban rate for a ban, and by pick rate when not banned for a pick.
+ *
+ * @param {{catalog: Catalog, draft: DraftState, rankBand: RankBand, slotGroup: SlotGroup, slotIndex?: number}} options
+ * @returns {Hero[]}
+ */
+export function rankLikelyHeroes({catalog, draft, rankBand, slotGroup, slotIndex}) {
+    const usedHeroes = indexSlotGroupsByHeroId(draft);
+    const neededLanes = listNeededLanes({catalog, draft, slotGroup, slotIndex});
+
+    function getLikelihood(hero) {
+        const {pickRate, banRate} = catalog.tierRowsByBand[rankBand].get(hero.id);
+        if (slotGroup === 'bans') {
+            return banRate;
+        }
+        const laneFactor = hero.lanes.some((lane) => neededLanes.includes(lane)) ? 1 : COVERED_LANE_FACTOR;
+
+        return (laneFactor * pickRate) / Math.max(1 - banRate / 100, MIN_UNBANNED_SHARE);
+    }
+
+    return catalog.heroes
+        .filter((hero) => !usedHeroes.has(hero.id))
+        .map((hero) => ({hero, likelihood: getLikelihood(hero)}))
+        .sort((first, second) => second.likelihood - first.likelihood)
+        .map(({hero}) => hero);
+}
