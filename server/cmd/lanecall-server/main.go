@@ -65,7 +65,7 @@ func run(ctx context.Context, args []string, getenv func(string) string, stdout,
 		return exitSuccess
 	}
 
-	// Library errors can span lines: golang-migrate quotes the SQL that failed.
+	// Library errors can span lines: pgx writes one for each connection attempt.
 	fmt.Fprintln(stderr, "lanecall-server:", strings.ReplaceAll(err.Error(), "\n", " "))
 	if errors.Is(err, errUsage) {
 		return exitUsage

@@ -5,6 +5,7 @@ import (
 	"fmt"
 
 	"github.com/golang-migrate/migrate/v4"
+	"github.com/golang-migrate/migrate/v4/database"
 	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
 	"github.com/golang-migrate/migrate/v4/source/iofs"
 	"github.com/jackc/pgerrcode"
@@ -29,7 +30,7 @@ func (s *Store) Migrate() (schemaVersion uint, err error) {
 	defer db.Close()
 	driver, err := migratepgx.WithInstance(db, &migratepgx.Config{})
 	if err != nil {
-		return 0, fmt.Errorf("create migration table: %w", err)
+		return 0, fmt.Errorf("create migration table: %w", unwrapMigrationError(err))
 	}
 	defer driver.Close()
 
@@ -38,7 +39,7 @@ func (s *Store) Migrate() (schemaVersion uint, err error) {
 		return 0, fmt.Errorf("create migrator: %w", err)
 	}
 	if err := migrator.Up(); err != nil && !errors.Is(err, migrate.ErrNoChange) {
-		return 0, fmt.Errorf("apply migrations: %w", err)
+		return 0, fmt.Errorf("apply migrations: %w", unwrapMigrationError(err))
 	}
 
 	schemaVersion, _, err = migrator.Version()
@@ -46,6 +47,18 @@ func (s *Store) Migrate() (schemaVersion uint, err error) {
 		return 0, fmt.Errorf("read schema version: %w", err)
 	}
 	return schemaVersion, nil
+}
+
+// unwrapMigrationError drops golang-migrate's wrapper, which quotes the whole SQL file.
+// The library returns that wrapper both by value and by pointer.
+func unwrapMigrationError(err error) error {
+	if wrapper, ok := errors.AsType[database.Error](err); ok {
+		return wrapper.OrigErr
+	}
+	if wrapper, ok := errors.AsType[*database.Error](err); ok {
+		return wrapper.OrigErr
+	}
+	return err
 }
 
 // mapUndefinedTable returns ErrNotMigrated for PostgreSQL's undefined_table error, and err otherwise.
