@@ -12,7 +12,10 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 )
 
-const defaultConnectTimeout = 5 * time.Second
+const (
+	defaultConnectTimeout = 5 * time.Second
+	closeTimeout          = time.Second
+)
 
 // Store is a connection pool to the content database. It is safe for concurrent use.
 type Store struct {
@@ -43,9 +46,19 @@ func Open(ctx context.Context, databaseURL string) (*Store, error) {
 	return &Store{pool: pool}, nil
 }
 
-// Close closes every connection of the pool.
+// Close closes the pool and waits up to closeTimeout for it.
+// pgx alone would delay the process's exit by 15 s when PostgreSQL does not respond.
 func (s *Store) Close() {
-	s.pool.Close()
+	closed := make(chan struct{})
+	go func() {
+		s.pool.Close()
+		close(closed)
+	}()
+
+	select {
+	case <-closed:
+	case <-time.After(closeTimeout):
+	}
 }
 
 // unwrapConnectError returns the most specific cause in err, which joins one error for each address and TLS mode.
