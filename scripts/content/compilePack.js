@@ -3,7 +3,6 @@ import {checkCounterOutcomes} from './checkCounterOutcomes';
 import {checkHeroes} from './checkHeroes';
 import {checkReasons} from './checkReasons';
 import {checkStatistics} from './checkStatistics';
-import {checkTextWidths} from './checkTextWidths';
 import {compileBaseBuilds, compileCounterRules} from './compileBuilds';
 import {compileHeroMeta} from './compileHeroMeta';
 import {compileTierRows} from './compileTierRows';
@@ -78,7 +77,6 @@ export function compilePack(tables) {
     checkStatistics(tables);
     checkBuilds(tables);
     checkReasons(tables);
-    checkTextWidths(tables);
 
     const pack = assemblePack(sortTables(tables));
     checkCounterOutcomes(tables, pack);

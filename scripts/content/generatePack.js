@@ -1,6 +1,7 @@
 // Usage: npm run generate:pack -- [contentDirectory] [outputPath]
 import fs from 'node:fs';
 import {parsePack} from 'core/content';
+import {checkTextWidths} from './checkTextWidths';
 import {compilePack} from './compilePack';
 import {ContentError} from './ContentError';
 import {readContentTables} from './readContentTables';
@@ -19,7 +20,9 @@ function formatPack(pack) {
 }
 
 function generatePack(contentDirectory = 'content', outputPath = 'src/core/data/contentPack.json') {
-    const packJson = formatPack(compilePack(readContentTables(contentDirectory)));
+    const tables = readContentTables(contentDirectory);
+    checkTextWidths(tables);
+    const packJson = formatPack(compilePack(tables));
 
     try {
         parsePack(packJson);
