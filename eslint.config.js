@@ -53,7 +53,7 @@ module.exports = [
     },
     {
         files: ['src/**'],
-        languageOptions: {globals: {TextEncoder: 'readonly'}},
+        languageOptions: {globals: {performance: 'readonly', TextEncoder: 'readonly'}},
         rules: {'no-restricted-globals': ['error', 'window', 'document', 'navigator', 'localStorage', 'crypto']},
     },
     restrictImports(['index.js', 'src/**'], []),

@@ -6,6 +6,7 @@ import generateTypeNodes, {astToString} from 'openapi-typescript';
 import {parse as parseYaml} from 'yaml';
 
 const OPENAPI_PATH = 'server/api/openapi.yaml';
+const STORED_VALUES_PATH = 'src/core/storedValues/storedValues.schema.yaml';
 
 async function writeGeneratedFile({outputPath, sourcePath, code}) {
     await fs.mkdir(path.dirname(outputPath), {recursive: true});
@@ -37,4 +38,15 @@ async function generateApiCode() {
     });
 }
 
-generateApiCode();
+async function generateStoredValueValidators() {
+    const schemaDocument = parseYaml(await fs.readFile(STORED_VALUES_PATH, 'utf8'));
+    const pointers = Object.keys(schemaDocument.$defs).map((name) => [`validate${name}`, `/$defs/${name}`]);
+
+    await writeGeneratedFile({
+        outputPath: 'src/core/storedValues/generated/validators.js',
+        sourcePath: STORED_VALUES_PATH,
+        code: compileValidators(schemaDocument, Object.fromEntries(pointers)),
+    });
+}
+
+generateApiCode().then(generateStoredValueValidators);

@@ -1,6 +1,13 @@
-import {createEmptyDraft, findEmptySlot, indexSlotGroupsByHeroId, SLOT_GROUPS, updateSlot} from './draftState';
+import {
+    createEmptyDraft,
+    findEmptySlot,
+    indexSlotGroupsByHeroId,
+    SLOT_GROUPS,
+    TEAM_SLOT_INDEXES,
+    updateSlot,
+} from './draftState';
 import {inferFirstPickGroup} from './entryOrder';
-import {ALLY_SLOT_INDEXES, assignAutomaticLane, listConflictingSlotIndexes} from './lanes';
+import {assignAutomaticLane, listConflictingSlotIndexes} from './lanes';
 
 /** @import {Catalog, Lane} from 'core/content' */
 /** @import {DraftState, Slot} from './draftState' */
@@ -68,13 +75,13 @@ export function setLane({catalog, draft, slotIndex, lane}) {
 function findPickSlotIndex(draft, lane) {
     const isEmpty = (index) => draft.allies[index] === null;
     if (lane === null) {
-        return ALLY_SLOT_INDEXES.find(isEmpty);
+        return TEAM_SLOT_INDEXES.find(isEmpty);
     }
 
     return (
-        [draft.myIndex, ...ALLY_SLOT_INDEXES].find((index) => isEmpty(index) && draft.allyLanes[index] === lane) ??
-        ALLY_SLOT_INDEXES.find((index) => isEmpty(index) && draft.allyLanes[index] === null) ??
-        ALLY_SLOT_INDEXES.find(isEmpty)
+        [draft.myIndex, ...TEAM_SLOT_INDEXES].find((index) => isEmpty(index) && draft.allyLanes[index] === lane) ??
+        TEAM_SLOT_INDEXES.find((index) => isEmpty(index) && draft.allyLanes[index] === null) ??
+        TEAM_SLOT_INDEXES.find(isEmpty)
     );
 }
 

@@ -15,6 +15,9 @@
 /** Slots a team. */
 export const TEAM_SIZE = 5;
 
+/** The slot indexes of one team. */
+export const TEAM_SLOT_INDEXES = Array.from({length: TEAM_SIZE}, (_, index) => index);
+
 const BAN_SLOT_COUNT = 10;
 
 /**
@@ -81,6 +84,17 @@ export function findEmptySlot(draft, slotGroup) {
  */
 export function isDraftEmpty(draft) {
     return indexSlotGroupsByHeroId(draft).size === 0 && draft.allyLanes.every((lane) => lane === null);
+}
+
+/**
+ * Returns true for the ally slot that has the "my hero" marker.
+ *
+ * @param {DraftState} draft
+ * @param {Slot} slot
+ * @returns {boolean}
+ */
+export function isMySlot(draft, {slotGroup, slotIndex}) {
+    return slotGroup === 'allies' && slotIndex === draft.myIndex;
 }
 
 /** Returns a copy of `draft` with `value` at `slotIndex` of the array `field`. */

@@ -1,4 +1,4 @@
-import {findEmptySlot, listHeroIds} from './draftState';
+import {findEmptySlot, isMySlot, listHeroIds} from './draftState';
 
 /** @import {DraftState, Slot} from './draftState' */
 
@@ -17,10 +17,6 @@ function findNextPickSlot(draft, firstPickGroup) {
     );
 
     return pickOrder.find(({slotGroup, slotIndex}) => draft[slotGroup][slotIndex] === null) ?? null;
-}
-
-function isMySlot(draft, {slotGroup, slotIndex}) {
-    return slotGroup === 'allies' && slotIndex === draft.myIndex;
 }
 
 /** Returns the first-pick team implied by entering a hero in `slot` of `draft`. */
@@ -44,7 +40,7 @@ export function inferFirstPickGroup(draft, slot) {
 
 /**
  * Returns the slot that the panel's picker advances to after filling `filledSlot`, or null when it returns to the
- * suggestions: the player's own empty slot is next, or the picks are complete.
+ * suggestions: the player's own empty slot is next, their hero was entered ahead of the picks, or these are complete.
  *
  * @param {DraftState} draft The draft with `filledSlot` filled.
  * @param {Slot} filledSlot
@@ -55,8 +51,20 @@ export function findNextEntrySlot(draft, filledSlot) {
         return findEmptySlot(draft, 'bans');
     }
 
-    const nextSlot = findNextPickSlot(draft, draft.firstPickGroup ?? 'allies');
-    const isMyTurn = nextSlot !== null && draft.firstPickGroup !== null && isMySlot(draft, nextSlot);
+    if (draft.firstPickGroup === null) {
+        return isMySlot(draft, filledSlot) ? null : findEmptySlot(draft, 'allies');
+    }
+    const nextSlot = findNextPickSlot(draft, draft.firstPickGroup);
 
-    return isMyTurn ? null : nextSlot;
+    return nextSlot === null || isMySlot(draft, nextSlot) ? null : nextSlot;
+}
+
+/**
+ * Returns true until the bans are full or a pick is entered.
+ *
+ * @param {DraftState} draft
+ * @returns {boolean}
+ */
+export function isBanPhase(draft) {
+    return draft.bans.includes(null) && TEAM_GROUPS.every((slotGroup) => listHeroIds(draft, slotGroup).length === 0);
 }

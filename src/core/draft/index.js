@@ -8,10 +8,12 @@ export {
     findEmptySlot,
     indexSlotGroupsByHeroId,
     isDraftEmpty,
+    isMySlot,
     listHeroIds,
     SLOT_GROUPS,
     TEAM_SIZE,
+    TEAM_SLOT_INDEXES,
 } from './draftState';
-export {findNextEntrySlot} from './entryOrder';
+export {findNextEntrySlot, isBanPhase} from './entryOrder';
 export {applyLaneFix, findLaneFix} from './laneFix';
-export {findLaneConflicts, getDefaultPickLane, listConflictingSlotIndexes, listOpenLanes} from './lanes';
+export {findLaneConflicts, getDefaultPickLane, listConflictingAllyIds, listOpenLanes} from './lanes';

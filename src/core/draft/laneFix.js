@@ -1,5 +1,5 @@
-import {updateSlot} from './draftState';
-import {ALLY_SLOT_INDEXES, findLaneConflicts, listConflictingSlotIndexes} from './lanes';
+import {TEAM_SLOT_INDEXES, updateSlot} from './draftState';
+import {findLaneConflicts, listConflictingSlotIndexes} from './lanes';
 
 /** @import {Catalog, Lane} from 'core/content' */
 /** @import {DraftState} from './draftState' */
@@ -40,7 +40,7 @@ function listMoveCombinations(movesBySlot) {
  * @returns {LaneMove[]} Empty when no reassignment ends a conflict.
  */
 export function findLaneFix({catalog, draft}) {
-    const movesBySlot = ALLY_SLOT_INDEXES.map((slotIndex) => listSlotMoves(catalog, draft, slotIndex));
+    const movesBySlot = TEAM_SLOT_INDEXES.map((slotIndex) => listSlotMoves(catalog, draft, slotIndex));
     let bestMoves = [];
     let bestConflictCount = findLaneConflicts(draft).length;
 

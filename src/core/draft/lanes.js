@@ -1,13 +1,11 @@
 import {LANES} from 'core/content';
-import {TEAM_SIZE, updateSlot} from './draftState';
+import {TEAM_SLOT_INDEXES, updateSlot} from './draftState';
 
 /** @import {Lane} from 'core/content' */
 /** @import {DraftState} from './draftState' */
 
-export const ALLY_SLOT_INDEXES = Array.from({length: TEAM_SIZE}, (_, index) => index);
-
 function listOccupantIndexes(draft, lane) {
-    return ALLY_SLOT_INDEXES.filter((index) => draft.allies[index] !== null && draft.allyLanes[index] === lane);
+    return TEAM_SLOT_INDEXES.filter((index) => draft.allies[index] !== null && draft.allyLanes[index] === lane);
 }
 
 /** Gives the ally its first listed lane that no other slot has, or its first lane when all are taken. */
@@ -39,6 +37,20 @@ export function listConflictingSlotIndexes(draft) {
     return findLaneConflicts(draft)
         .flatMap(({slotIndexes}) => slotIndexes)
         .sort((first, second) => first - second);
+}
+
+/**
+ * Returns the other allies in the lane of the ally at `slotIndex`.
+ *
+ * @param {DraftState} draft
+ * @param {number} slotIndex
+ * @returns {string[]}
+ */
+export function listConflictingAllyIds(draft, slotIndex) {
+    const occupantIndexes =
+        draft.allies[slotIndex] === null ? [] : listOccupantIndexes(draft, draft.allyLanes[slotIndex]);
+
+    return occupantIndexes.filter((index) => index !== slotIndex).map((index) => draft.allies[index]);
 }
 
 /**

@@ -18,6 +18,7 @@ const EXPIRY_WARNING_MS = 15 * MINUTE_MS;
  * @typedef {object} AccessStatus
  * @property {'notStarted' | 'trial' | 'unlocked' | 'locked'} type
  * @property {number} remainingMs
+ * @property {number} remainingMinutes Rounded up.
  * @property {number} durationMs The full length of the current trial or unlock.
  * @property {boolean} canExtend False while an unlock would end before the current access does.
  * @property {boolean} isExpiringSoon
@@ -115,6 +116,7 @@ export function getAccessStatus(access) {
 
     return {
         ...period,
+        remainingMinutes: Math.ceil(period.remainingMs / MINUTE_MS),
         canExtend: period.remainingMs <= UNLOCK_DURATION_MS,
         isExpiringSoon: period.remainingMs < EXPIRY_WARNING_MS,
     };

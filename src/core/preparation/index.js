@@ -52,3 +52,17 @@ export function listUsablePreparations(catalog, preparations) {
         .filter((preparation) => isPreparationUsable(catalog, preparation))
         .sort((first, second) => (getPreparationKey(first) < getPreparationKey(second) ? -1 : 1));
 }
+
+/**
+ * Returns true when an edit moves a Preparation onto the hero and lane of another one.
+ *
+ * @param {Preparation[]} preparations
+ * @param {Preparation} editedPreparation
+ * @param {{heroId: string, lane: Lane}} target
+ * @returns {boolean}
+ */
+export function wouldOverwriteAnother(preparations, editedPreparation, target) {
+    const isMoved = getPreparationKey(editedPreparation) !== getPreparationKey(target);
+
+    return isMoved && findPreparation(preparations, target) !== undefined;
+}

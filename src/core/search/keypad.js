@@ -3,6 +3,9 @@ import {getSearchIndex} from './searchIndex';
 /** The panel keypad's 24 keys, each listing its initials. Rare initials share a key. */
 export const KEYPAD_KEYS = 'A B C D E F G H I J K L M N O PQ R S T U V WX Y Z'.split(' ');
 
+/** The heroes that the panel's picker shows at once. */
+export const LIKELY_TILE_COUNT = 18;
+
 function findKey(normalizedName) {
     const initial = normalizedName.charAt(0).toUpperCase();
 

@@ -4,6 +4,9 @@ import {TIERS} from 'core/content';
 
 /** @typedef {{column: 'tier' | 'winRate' | 'pickRate' | 'banRate', isDescending: boolean}} TierListSort */
 
+/** The fields of a TierRow that hold a rate. */
+export const RATE_COLUMNS = ['winRate', 'pickRate', 'banRate'];
+
 /** @type {TierListSort} */
 export const DEFAULT_SORT = {column: 'tier', isDescending: true};
 
@@ -37,4 +40,19 @@ export function listTierRows({catalog, rankBand, role = null, sort = DEFAULT_SOR
  */
 export function toggleSort(sort, column) {
     return {column, isDescending: sort.column !== column || !sort.isDescending};
+}
+
+/**
+ * Returns a function that scales a row's rate from 0, for the lowest in `tierRows`, to 1, for the highest.
+ *
+ * @param {TierRow[]} tierRows
+ * @param {string} column One of RATE_COLUMNS.
+ * @returns {(tierRow: TierRow) => number}
+ */
+export function createRateScale(tierRows, column) {
+    const rates = tierRows.map((tierRow) => tierRow[column]);
+    const minRate = Math.min(...rates);
+    const rateRange = Math.max(...rates) - minRate;
+
+    return (tierRow) => (rateRange === 0 ? 1 : (tierRow[column] - minRate) / rateRange);
 }
