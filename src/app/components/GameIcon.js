@@ -1,0 +1,16 @@
+import {memo} from 'react';
+import {Image} from 'react-native';
+import {iconImagesByKind} from 'app/assets/generated';
+
+/** The bundled icon of a hero, item, emblem or spell. An `iconKey` that only a newer pack has gets a fallback. */
+export const GameIcon = memo(function GameIcon({kind, iconKey, size, style}) {
+    const images = iconImagesByKind[kind];
+
+    return (
+        <Image
+            source={images.get(iconKey) ?? images.get('fallback')}
+            fadeDuration={0}
+            style={[{width: size, height: size}, style]}
+        />
+    );
+});

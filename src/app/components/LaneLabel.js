@@ -1,0 +1,18 @@
+import {useLocalization} from 'app/i18n';
+import {LANE_ICONS} from 'app/theme';
+import {IconLabel} from './IconLabel';
+
+export function LaneLabel({lane, color = 'ally', style}) {
+    const {t} = useLocalization();
+
+    return (
+        <IconLabel
+            icon={LANE_ICONS[lane]}
+            iconSize={14}
+            variant="label"
+            color={color}
+            label={t(`laneTitles.${lane}`)}
+            style={style}
+        />
+    );
+}

@@ -1,0 +1,44 @@
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useLocalization} from 'app/i18n';
+import {colors, layout, ROLE_ICONS, spacing} from 'app/theme';
+import {ROLES} from 'core/content';
+import {Icon} from './Icon';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+/** A null role means all roles. */
+export const RoleFilter = memo(function RoleFilter({selectedRole, onSelectRole}) {
+    const {t} = useLocalization();
+
+    return (
+        <View role="tablist" style={styles.bar}>
+            {[null, ...ROLES].map((role) => {
+                const roleKey = role ?? 'all';
+                const isSelected = role === selectedRole;
+                const color = isSelected ? 'accent' : 'muted';
+
+                return (
+                    <Touchable
+                        key={roleKey}
+                        role="tab"
+                        aria-selected={isSelected}
+                        onPress={() => onSelectRole(role)}
+                        style={[layout.center, styles.tab]}>
+                        <Icon name={ROLE_ICONS[roleKey]} size={18} color={color} />
+                        <Text variant="caption" color={color} maxFontSizeMultiplier={1.1}>
+                            {t(`roles.${roleKey}`)}
+                        </Text>
+                        {isSelected && <View style={styles.underline} />}
+                    </Touchable>
+                );
+            })}
+        </View>
+    );
+});
+
+const styles = StyleSheet.create({
+    bar: {flexDirection: 'row', paddingHorizontal: spacing.sm, borderBottomWidth: 1, borderBottomColor: colors.divider},
+    tab: {flexGrow: 1, minWidth: 40, height: 54, gap: 2},
+    underline: {position: 'absolute', bottom: -1, width: 32, height: 2, backgroundColor: colors.accent},
+});

@@ -1,0 +1,55 @@
+import {StyleSheet, View} from 'react-native';
+import {colors, layout, radius, sizes, spacing} from 'app/theme';
+import {Icon} from './Icon';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+/** A row of exclusive choices. Each of `segments` is `{value, icon, title, subtitle?}`. */
+export function SegmentPicker({segments, selectedValue, onSelect}) {
+    return (
+        <View role="radiogroup" style={styles.picker}>
+            {segments.map(({value, icon, title, subtitle}) => {
+                const isSelected = value === selectedValue;
+                const color = isSelected ? 'onAccent' : 'secondary';
+
+                return (
+                    <Touchable
+                        key={value}
+                        role="radio"
+                        aria-checked={isSelected}
+                        onPress={() => onSelect(value)}
+                        style={[layout.tightRow, styles.segment, isSelected && styles.selected]}>
+                        <Icon name={icon} size={18} color={color} />
+                        <View>
+                            <Text variant="figure" color={color} maxFontSizeMultiplier={1.1}>
+                                {title}
+                            </Text>
+                            {subtitle && (
+                                <Text
+                                    variant="caption"
+                                    color={isSelected ? 'onAccent' : 'muted'}
+                                    maxFontSizeMultiplier={1.1}
+                                    style={styles.subtitle}>
+                                    {subtitle}
+                                </Text>
+                            )}
+                        </View>
+                    </Touchable>
+                );
+            })}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    picker: {
+        flexDirection: 'row',
+        marginHorizontal: spacing.lg,
+        padding: 3,
+        borderRadius: radius.button,
+        backgroundColor: colors.raised,
+    },
+    segment: {flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget, borderRadius: radius.slot},
+    selected: {backgroundColor: colors.accent},
+    subtitle: {marginTop: -2},
+});

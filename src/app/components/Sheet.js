@@ -1,0 +1,74 @@
+import {Modal, ScrollView, StyleSheet, View} from 'react-native';
+import {GestureDetector, GestureHandlerRootView, usePanGesture} from 'react-native-gesture-handler';
+import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {scheduleOnRN} from 'react-native-worklets';
+import {useLocalization} from 'app/i18n';
+import {colors, layout, radius, sizes, spacing} from 'app/theme';
+import {Entrance} from './Entrance';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+const DISMISS_DISTANCE = 64;
+
+/** A bottom sheet, open while mounted. Back, a tap outside and a downward drag of its header call `onClose`. */
+export function Sheet({title, note, description, onClose, children}) {
+    const {t} = useLocalization();
+    const insets = useSafeAreaInsets();
+    const dragOffset = useSharedValue(0);
+    const dragStyle = useAnimatedStyle(() => ({transform: [{translateY: dragOffset.get()}]}));
+    const dragGesture = usePanGesture({
+        onUpdate: (event) => dragOffset.set(Math.max(0, event.translationY)),
+        onDeactivate: (event) => {
+            if (event.translationY > DISMISS_DISTANCE) {
+                scheduleOnRN(onClose);
+            } else {
+                dragOffset.set(withTiming(0));
+            }
+        },
+    });
+
+    return (
+        <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+            <GestureHandlerRootView style={[styles.scrim, {paddingTop: insets.top}]}>
+                <Touchable aria-label={t('common.close')} onPress={onClose} style={styles.outside} />
+                <Entrance animation="rise" style={layout.shrink}>
+                    <Animated.View style={[styles.sheet, {paddingBottom: insets.bottom}, dragStyle]}>
+                        <GestureDetector gesture={dragGesture}>
+                            <View collapsable={false} style={styles.header}>
+                                <View style={styles.dragHandle} />
+                                <View style={layout.row}>
+                                    <Text role="heading" variant="title" style={layout.shrink}>
+                                        {title}
+                                    </Text>
+                                    <Text variant="caption" color="secondary" numberOfLines={2} style={styles.note}>
+                                        {note}
+                                    </Text>
+                                </View>
+                            </View>
+                        </GestureDetector>
+                        <ScrollView contentContainerStyle={styles.content}>
+                            {description && <Text color="secondary">{description}</Text>}
+                            {children}
+                        </ScrollView>
+                    </Animated.View>
+                </Entrance>
+            </GestureHandlerRootView>
+        </Modal>
+    );
+}
+
+const styles = StyleSheet.create({
+    scrim: {flex: 1, backgroundColor: colors.scrim},
+    outside: {flex: 1, minHeight: sizes.touchTarget, outlineWidth: 0},
+    sheet: {
+        flexShrink: 1,
+        borderTopLeftRadius: radius.sheet,
+        borderTopRightRadius: radius.sheet,
+        backgroundColor: colors.surface,
+    },
+    header: {gap: 14, paddingTop: 10, paddingBottom: spacing.sm, paddingHorizontal: spacing.lg},
+    dragHandle: {alignSelf: 'center', width: 36, height: 4, borderRadius: radius.pill, backgroundColor: colors.outline},
+    note: {flex: 1, textAlign: 'right'},
+    content: {gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md},
+});

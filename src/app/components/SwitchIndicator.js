@@ -1,0 +1,26 @@
+import {StyleSheet, View} from 'react-native';
+import {colors, radius} from 'app/theme';
+
+/** The picture of a switch. The row around it is the control. */
+export function SwitchIndicator({isOn}) {
+    return (
+        <View style={[styles.track, isOn && styles.trackOn]}>
+            <View style={[styles.thumb, isOn && styles.thumbOn]} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    track: {
+        width: 44,
+        height: 26,
+        justifyContent: 'center',
+        paddingHorizontal: 2,
+        borderWidth: 2,
+        borderColor: colors.outline,
+        borderRadius: radius.pill,
+    },
+    trackOn: {alignItems: 'flex-end', borderColor: colors.accent, backgroundColor: colors.accent},
+    thumb: {width: 18, height: 18, borderRadius: radius.pill, backgroundColor: colors.muted},
+    thumbOn: {backgroundColor: colors.onAccent},
+});

@@ -1,0 +1,58 @@
+import {useId} from 'react';
+import {Pressable, StyleSheet} from 'react-native';
+
+const DOUBLE_TAP_INTERVAL_MS = 250;
+const DOUBLE_TAP_DISTANCE = 16;
+
+let previousTap = null;
+
+/**
+ * Returns true for the second half of a double tap whose first half put another control under the finger, such as the
+ * next suggestion or a hero of the picker that just opened. A press from TalkBack has no position and always counts.
+ */
+function isStrayTap(tap) {
+    return (
+        previousTap !== null &&
+        tap.pageX > 0 &&
+        tap.controlId !== previousTap.controlId &&
+        tap.timeMs - previousTap.timeMs < DOUBLE_TAP_INTERVAL_MS &&
+        Math.hypot(tap.pageX - previousTap.pageX, tap.pageY - previousTap.pageY) < DOUBLE_TAP_DISTANCE
+    );
+}
+
+/** The base of every control: a Pressable with pressed and disabled looks. `onPress` receives no argument. */
+export function Touchable({
+    as: PressableComponent = Pressable,
+    role = 'button',
+    onPress,
+    disabled = false,
+    isDimmed = disabled,
+    style,
+    ...pressableProps
+}) {
+    const controlId = useId();
+
+    function handlePress(event) {
+        const {pageX, pageY} = event?.nativeEvent ?? {};
+        const tap = {controlId, pageX, pageY, timeMs: performance.now()};
+        if (!isStrayTap(tap)) {
+            previousTap = tap;
+            onPress();
+        }
+    }
+
+    return (
+        <PressableComponent
+            role={role}
+            disabled={disabled}
+            onPress={handlePress}
+            style={({pressed}) => [style, pressed && styles.pressed, isDimmed && styles.dimmed]}
+            {...pressableProps}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    pressed: {opacity: 0.7},
+    dimmed: {opacity: 0.45},
+});

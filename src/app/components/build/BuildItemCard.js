@@ -1,0 +1,52 @@
+import {StyleSheet, View} from 'react-native';
+import {useLocalization} from 'app/i18n';
+import {colors, layout, radius, spacing} from 'app/theme';
+import {GameIcon} from '../GameIcon';
+import {IconLabel} from '../IconLabel';
+import {Text} from '../Text';
+import {BlessingChip} from './BlessingChip';
+import {BuildItemBadge} from './BuildItemBadge';
+
+export function BuildItemCard({build, itemIndex}) {
+    const {t, getName, getPackText} = useLocalization();
+    const item = build.items[itemIndex];
+
+    return (
+        <View
+            accessible
+            role="listitem"
+            style={[layout.row, styles.card, item.counteredEnemyIds.length > 0 && styles.counterCard]}>
+            <Text variant="heading" color="muted" allowFontScaling={false} style={styles.position}>
+                {itemIndex + 1}
+            </Text>
+            <GameIcon kind="item" iconKey={item.itemId} size={44} />
+            <View style={styles.lines}>
+                <View style={[layout.spreadRow, styles.titleLine]}>
+                    <Text variant="name">{getName('item', item.itemId)}</Text>
+                    <BuildItemBadge item={item} itemIndex={itemIndex} />
+                </View>
+                <Text variant="detail" color="secondary">
+                    {getPackText(item.reason)}
+                </Text>
+                {item.replacedItemId !== null && (
+                    <View style={layout.tightRow}>
+                        <IconLabel icon="swap-horizontal" label={t('build.replaces')} color="muted" />
+                        <GameIcon kind="item" iconKey={item.replacedItemId} size={16} />
+                        <Text variant="caption" color="secondary">
+                            {getName('item', item.replacedItemId)}
+                        </Text>
+                    </View>
+                )}
+                <BlessingChip build={build} item={item} />
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: {minHeight: 54, marginHorizontal: spacing.sm, paddingHorizontal: spacing.sm, paddingVertical: 5},
+    counterCard: {marginVertical: 2, paddingVertical: 7, borderRadius: radius.button, backgroundColor: colors.raised},
+    position: {width: 12},
+    lines: {flex: 1, gap: 2},
+    titleLine: {flexWrap: 'wrap', columnGap: spacing.sm, rowGap: 2},
+});

@@ -1,0 +1,14 @@
+import {useAppState} from 'app/store';
+import {listHeroIds} from 'core/draft';
+import {Text} from '../Text';
+
+/** Shows how many slots of a group are filled, such as "3/5". */
+export function SlotCount({slotGroup, variant = 'caption', color}) {
+    const countText = useAppState(({draft}) => `${listHeroIds(draft, slotGroup).length}/${draft[slotGroup].length}`);
+
+    return (
+        <Text variant={variant} color={color}>
+            {countText}
+        </Text>
+    );
+}

@@ -1,0 +1,42 @@
+import {StyleSheet, View} from 'react-native';
+import {useLocalization} from 'app/i18n';
+import {spacing} from 'app/theme';
+import {GameIcon} from '../GameIcon';
+import {Text} from '../Text';
+
+const MAX_DISPLAY_NAME_LENGTH = 10;
+
+/** A large icon and name, with `children` as the lines under the name. */
+export function HeroTitle({hero, iconSize = 88, children}) {
+    const {getPackText} = useLocalization();
+    const name = getPackText(hero.names);
+
+    return (
+        <View style={styles.title}>
+            <GameIcon kind="hero" iconKey={hero.iconKey} size={iconSize} />
+            <View style={styles.lines}>
+                <Text
+                    role="heading"
+                    variant="display"
+                    numberOfLines={1}
+                    allowFontScaling={false}
+                    style={name.length > MAX_DISPLAY_NAME_LENGTH && styles.longName}>
+                    {name}
+                </Text>
+                {children}
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    title: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 14,
+        paddingHorizontal: spacing.lg,
+        paddingBottom: spacing.md,
+    },
+    lines: {flex: 1, alignItems: 'flex-start'},
+    longName: {fontSize: 30},
+});

@@ -1,0 +1,70 @@
+import {useState} from 'react';
+import {StyleSheet, TextInput, View} from 'react-native';
+import {useLocalization} from 'app/i18n';
+import {useCatalog} from 'app/store';
+import {colors, layout, radius, sizes, spacing, typography} from 'app/theme';
+import {Icon} from '../Icon';
+import {IconButton} from '../IconButton';
+
+const MAX_QUERY_LENGTH = 30;
+
+export function SearchField({query, onChangeQuery, onSubmit}) {
+    const {t} = useLocalization();
+    const heroCount = useCatalog().heroes.length;
+    const [isFocused, setIsFocused] = useState(false);
+
+    return (
+        <View style={[layout.row, styles.field, isFocused && styles.focused]}>
+            <Icon name="magnify" />
+            <TextInput
+                aria-label={t('picker.searchLabel')}
+                value={query}
+                onChangeText={onChangeQuery}
+                onSubmitEditing={onSubmit}
+                onFocus={() => setIsFocused(true)}
+                onBlur={() => setIsFocused(false)}
+                placeholder={t('picker.searchPlaceholder', {heroCount})}
+                placeholderTextColor={colors.muted}
+                cursorColor={colors.accent}
+                maxLength={MAX_QUERY_LENGTH}
+                autoCapitalize="none"
+                autoComplete="off"
+                autoCorrect={false}
+                enterKeyHint="go"
+                style={styles.input}
+            />
+            {query !== '' && (
+                <IconButton
+                    icon="close-circle"
+                    color="muted"
+                    label={t('picker.clearSearch')}
+                    onPress={() => onChangeQuery('')}
+                />
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    field: {
+        height: sizes.touchTarget,
+        marginHorizontal: spacing.lg,
+        marginTop: spacing.xs,
+        paddingLeft: spacing.md,
+        borderWidth: 1,
+        borderColor: colors.raised,
+        borderRadius: radius.button,
+        backgroundColor: colors.raised,
+    },
+    focused: {borderColor: colors.accent},
+    input: {
+        ...typography.body,
+        flex: 1,
+        minWidth: 0,
+        height: '100%',
+        padding: 0,
+        color: colors.text,
+        outlineStyle: 'solid',
+        outlineWidth: 0,
+    },
+});

@@ -1,0 +1,9 @@
+import {useAppState} from 'app/store';
+import {listConflictingAllyIds} from 'core/draft';
+
+export function useAllyLane(slotIndex) {
+    const lane = useAppState(({draft}) => draft.allyLanes[slotIndex]);
+    const hasConflict = useAppState(({draft}) => listConflictingAllyIds(draft, slotIndex).length > 0);
+
+    return {lane, hasConflict};
+}
