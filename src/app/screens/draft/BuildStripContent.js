@@ -1,0 +1,31 @@
+import {StyleSheet, View} from 'react-native';
+import {BuildItemIcon, FittedName, GameIcon} from 'app/components';
+import {useLocalization} from 'app/i18n';
+import {colors, layout} from 'app/theme';
+
+export function BuildStripContent({build}) {
+    const {getName, getHeroName} = useLocalization();
+
+    return (
+        <>
+            <View style={styles.names}>
+                <FittedName name={getHeroName(build.heroId)} variant="label" maxLength={8} />
+                <FittedName name={getName('spell', build.spellId)} color={build.isPrepared ? 'accent' : 'secondary'} />
+            </View>
+            <View style={[layout.row, styles.icons]}>
+                <GameIcon kind="emblem" iconKey={build.emblemId} size={26} />
+                <GameIcon kind="spell" iconKey={build.spellId} size={26} />
+                <View style={styles.divider} />
+                {build.items.map((item, index) => (
+                    <BuildItemIcon key={index} item={item} />
+                ))}
+            </View>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    names: {flexGrow: 1, width: 58},
+    icons: {flexShrink: 1, gap: 2},
+    divider: {width: 1, height: 20, marginHorizontal: 2, backgroundColor: colors.outline},
+});

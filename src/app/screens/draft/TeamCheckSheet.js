@@ -1,0 +1,49 @@
+import {View} from 'react-native';
+import {Button, DetailRow, IconLabel, Sheet} from 'app/components';
+import {useLocalization} from 'app/i18n';
+import {useDraft} from 'app/store';
+import {layout} from 'app/theme';
+import {listHeroIds} from 'core/draft';
+import {DamageMixBar} from './DamageMixBar';
+import {TeamGapRow} from './TeamGapRow';
+
+export function TeamCheckSheet({teamCheck, onClose}) {
+    const {t, joinHeroNames} = useLocalization();
+    const allyIds = listHeroIds(useDraft(), 'allies');
+    const {physicalPercent, gaps, openLanes} = teamCheck;
+    const hasDamageGap = gaps.some(({type}) => type === 'magic' || type === 'physical');
+
+    return (
+        <Sheet title={t('teamCheck.title')} note={joinHeroNames(allyIds)} onClose={onClose}>
+            <View style={layout.spreadRow}>
+                <IconLabel
+                    icon="sword"
+                    variant="label"
+                    color="physical"
+                    label={t('teamCheck.physical', {percent: physicalPercent})}
+                />
+                {!hasDamageGap && <IconLabel icon="check-bold" color="positive" label={t('teamCheck.balanced')} />}
+                <IconLabel
+                    icon="auto-fix"
+                    variant="label"
+                    color="magic"
+                    label={t('teamCheck.magic', {percent: 100 - physicalPercent})}
+                />
+            </View>
+            <DamageMixBar physicalPercent={physicalPercent} />
+            <View>
+                {gaps.map((gap, index) => (
+                    <TeamGapRow
+                        key={gap.type}
+                        gap={gap}
+                        openLanes={openLanes}
+                        hasDivider={index < gaps.length - 1}
+                        onHeroAdded={onClose}
+                    />
+                ))}
+                {gaps.length === 0 && <DetailRow icon="check-circle" iconColor="positive" {...t('teamCheck.noGaps')} />}
+            </View>
+            <Button label={t('common.done')} variant="secondary" onPress={onClose} />
+        </Sheet>
+    );
+}
