@@ -1,0 +1,65 @@
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {DetailRow, Glow, Icon, Logo, Screen, ScreenHeader, Text} from 'app/components';
+import {useLocalization} from 'app/i18n';
+import {useAppState, useCatalog} from 'app/store';
+import {colors, layout, spacing} from 'app/theme';
+import {LanguageSetting} from './LanguageSetting';
+
+export function AboutScreen({onBack, onOpenCredits}) {
+    const {t, formatDate} = useLocalization();
+    const appVersion = useAppState((state) => state.appVersion);
+    const {version, statisticsDate, gamePatch} = useCatalog().pack;
+    const dataDate = t('common.dataAsOf', {date: formatDate(statisticsDate)});
+
+    return (
+        <Screen>
+            <Glow slotGroup="allies" style={styles.allyGlow} />
+            <Glow slotGroup="enemies" style={styles.enemyGlow} />
+            <ScreenHeader title={t('about.title')} onBack={onBack} />
+            <ScrollView>
+                <View style={[layout.center, styles.brand]}>
+                    <Logo width={72} />
+                    <Text variant="display" style={styles.appName}>
+                        {t('common.appName')}
+                    </Text>
+                    <Text variant="detail" color="secondary">
+                        {t('about.version', {version: appVersion})}
+                    </Text>
+                </View>
+                <View style={styles.disclaimer}>
+                    <Text role="heading" variant="heading" color="accent">
+                        {t('about.disclaimerTitle')}
+                    </Text>
+                    <Text color="secondary">{t('about.disclaimer')}</Text>
+                </View>
+                <View style={styles.rows}>
+                    <DetailRow icon="shield-lock-outline" hasDivider {...t('about.privacy')} />
+                    <DetailRow icon="eye-off-outline" hasDivider {...t('about.gameAccess')} />
+                    <LanguageSetting />
+                    <DetailRow
+                        icon="database-outline"
+                        hasDivider
+                        title={t('about.contentVersion', {version})}
+                        description={`${dataDate} · ${t('common.patch', {patch: gamePatch})}`}
+                    />
+                    <DetailRow
+                        icon="palette-outline"
+                        title={t('credits.title')}
+                        description={t('credits.summary')}
+                        onPress={onOpenCredits}>
+                        <Icon name="chevron-right" color="muted" />
+                    </DetailRow>
+                </View>
+            </ScrollView>
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    allyGlow: {left: -220, top: -10, width: 480, height: 330},
+    enemyGlow: {right: -220, top: -10, width: 480, height: 330},
+    brand: {paddingTop: spacing.lg, paddingBottom: spacing.xl},
+    appName: {marginTop: 10},
+    disclaimer: {gap: 6, padding: spacing.lg, backgroundColor: colors.surface},
+    rows: {paddingHorizontal: spacing.lg, paddingVertical: spacing.sm},
+});

@@ -1,0 +1,27 @@
+import {StyleSheet} from 'react-native';
+import {BuildItemList, Loadout, SectionHeader, SegmentPicker} from 'app/components';
+import {useLocalization} from 'app/i18n';
+import {useCatalog, useUsablePreparations} from 'app/store';
+import {LANE_ICONS, spacing} from 'app/theme';
+import {composeBuild} from 'core/build';
+
+export function LaneBuilds({hero, lane, onSelectLane}) {
+    const {t} = useLocalization();
+    const catalog = useCatalog();
+    const preparations = useUsablePreparations();
+    const build = composeBuild({catalog, heroId: hero.id, lane, preparations});
+    const segments = hero.lanes.map((value) => ({value, icon: LANE_ICONS[value], title: t(`lanes.${value}`)}));
+
+    return (
+        <>
+            <SectionHeader title={t('build.title')} note={t(`laneTitles.${lane}`)} />
+            {segments.length > 1 && <SegmentPicker segments={segments} selectedValue={lane} onSelect={onSelectLane} />}
+            <Loadout build={build} style={styles.loadout} />
+            <BuildItemList build={build} />
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    loadout: {marginVertical: spacing.sm},
+});

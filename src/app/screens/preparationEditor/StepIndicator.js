@@ -1,0 +1,54 @@
+import {StyleSheet, View} from 'react-native';
+import {IconLabel, Touchable} from 'app/components';
+import {useLocalization} from 'app/i18n';
+import {colors, radius, sizes, spacing} from 'app/theme';
+import {EDITOR_STEPS} from './editorSteps';
+
+function getStepAppearance(index, currentIndex) {
+    if (index < currentIndex) {
+        return {icon: 'check-circle', color: 'secondary', barColor: colors.secondary};
+    }
+    if (index === currentIndex) {
+        return {icon: `numeric-${index + 1}-circle`, color: 'accent', barColor: colors.accent};
+    }
+
+    return {icon: `numeric-${index + 1}-circle-outline`, color: 'muted', barColor: colors.divider};
+}
+
+export function StepIndicator({stepIndex, canChangeStep, onChangeStep}) {
+    const {t} = useLocalization();
+
+    return (
+        <View role="tablist" style={styles.steps}>
+            {EDITOR_STEPS.map((step, index) => {
+                const {icon, color, barColor} = getStepAppearance(index, stepIndex);
+
+                return (
+                    <Touchable
+                        key={step}
+                        role="tab"
+                        aria-selected={index === stepIndex}
+                        disabled={!canChangeStep}
+                        isDimmed={false}
+                        onPress={() => onChangeStep(index)}
+                        style={styles.step}>
+                        <View style={[styles.bar, {backgroundColor: barColor}]} />
+                        <IconLabel
+                            icon={icon}
+                            iconSize={14}
+                            variant="label"
+                            color={color}
+                            label={t(`preparation.steps.${step}`)}
+                        />
+                    </Touchable>
+                );
+            })}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    steps: {flexDirection: 'row', gap: spacing.xs, marginBottom: spacing.sm, paddingHorizontal: spacing.lg},
+    step: {flex: 1, justifyContent: 'center', gap: 6, minHeight: sizes.touchTarget},
+    bar: {height: 3, borderRadius: radius.pill},
+});
