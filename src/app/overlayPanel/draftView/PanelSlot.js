@@ -1,0 +1,60 @@
+import {StyleSheet, View} from 'react-native';
+import {Icon, TeamSlotContent, Text, Touchable} from 'app/components';
+import {useAllyLane} from 'app/hooks/useAllyLane';
+import {useSlot} from 'app/hooks/useSlot';
+import {useLocalization} from 'app/i18n';
+import {useActions} from 'app/store';
+import {colors, LANE_ICONS, layout, radius} from 'app/theme';
+
+/** A tap opens the picker, or the editor of a filled slot. A long press opens the editor, or clears a filled slot. */
+export function PanelSlot({slot, router, style}) {
+    const {t} = useLocalization();
+    const {clearSlot} = useActions();
+    const {hero, isMine, accessibilityLabel} = useSlot(slot);
+    const {lane, hasConflict} = useAllyLane(slot.slotIndex);
+    const hasLane = slot.slotGroup === 'allies' && lane !== null;
+
+    return (
+        <Touchable
+            aria-label={hasLane ? `${accessibilityLabel}, ${t(`lanes.${lane}`)}` : accessibilityLabel}
+            onPress={() => (hero ? router.showSlotEditor(slot) : router.showPicker(slot))}
+            onLongPress={() => (hero ? clearSlot(slot) : router.showSlotEditor(slot))}
+            style={[styles.slot, style]}>
+            <TeamSlotContent hero={hero} slotGroup={slot.slotGroup} isMine={isMine} isCompact />
+            {isMine && (
+                <Text variant="micro" color="onAccent" style={styles.marker}>
+                    {t('slot.marker')}
+                </Text>
+            )}
+            {hasLane && (
+                <View style={[layout.center, styles.laneMark, hasConflict && styles.conflictMark]}>
+                    <Icon name={hasConflict ? 'alert' : LANE_ICONS[lane]} size={12} color="text" />
+                </View>
+            )}
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    slot: {height: 54},
+    marker: {
+        position: 'absolute',
+        top: 0,
+        left: 0,
+        paddingHorizontal: 3,
+        textTransform: 'uppercase',
+        borderTopLeftRadius: radius.slot,
+        borderBottomRightRadius: radius.chip,
+        backgroundColor: colors.accent,
+    },
+    laneMark: {
+        position: 'absolute',
+        top: 1,
+        right: 1,
+        width: 16,
+        height: 16,
+        borderRadius: radius.chip,
+        backgroundColor: colors.background,
+    },
+    conflictMark: {backgroundColor: colors.conflict},
+});

@@ -1,0 +1,46 @@
+import {StyleSheet, View} from 'react-native';
+import {IconLabel, SlotCount, Text, Touchable} from 'app/components';
+import {useLocalization} from 'app/i18n';
+import {useMySlot} from 'app/store';
+import {layout, SLOT_GROUP_COLORS, spacing} from 'app/theme';
+import {TEAM_SLOT_INDEXES} from 'core/draft';
+import {PanelSlot} from './PanelSlot';
+
+/** A team's label and five slots in three columns. The allies' label opens the lane editor. */
+export function PortraitTeam({slotGroup, router}) {
+    const {t} = useLocalization();
+    const mySlot = useMySlot();
+
+    const teamLabel = (
+        <>
+            <Text variant="heading" color={SLOT_GROUP_COLORS[slotGroup]}>
+                {t(`panel.groups.${slotGroup}`)}
+            </Text>
+            <SlotCount slotGroup={slotGroup} />
+        </>
+    );
+
+    return (
+        <View style={[layout.wrap, styles.grid]}>
+            {slotGroup === 'allies' ? (
+                <Touchable
+                    aria-label={t('panel.lanes')}
+                    onPress={() => router.showSlotEditor(mySlot)}
+                    style={[layout.center, styles.cell]}>
+                    {teamLabel}
+                    <IconLabel icon="pencil" iconSize={10} variant="micro" label={t('panel.lanes')} />
+                </Touchable>
+            ) : (
+                <View style={[layout.center, styles.cell]}>{teamLabel}</View>
+            )}
+            {TEAM_SLOT_INDEXES.map((slotIndex) => (
+                <PanelSlot key={slotIndex} slot={{slotGroup, slotIndex}} router={router} style={styles.cell} />
+            ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    grid: {gap: 3, padding: spacing.xs},
+    cell: {flexGrow: 1, width: '30%'},
+});

@@ -1,0 +1,21 @@
+import {StyleSheet} from 'react-native';
+import {HeroCard, Touchable} from 'app/components';
+import {useLocalization} from 'app/i18n';
+
+export function CompactTile({hero, usedGroup, onSelect, style}) {
+    const {getPackText} = useLocalization();
+
+    return (
+        <Touchable
+            aria-label={getPackText(hero.names)}
+            disabled={Boolean(usedGroup)}
+            onPress={() => onSelect(hero.id)}
+            style={[styles.tile, style]}>
+            <HeroCard hero={hero} plateColor="divider" isCompact />
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    tile: {height: 47},
+});

@@ -1,0 +1,50 @@
+import {StyleSheet, View} from 'react-native';
+import {SlotCount, Text, Touchable} from 'app/components';
+import {useLocalization} from 'app/i18n';
+import {useDraft} from 'app/store';
+import {colors, layout, sizes} from 'app/theme';
+import {findEmptySlot, SLOT_GROUPS} from 'core/draft';
+import {useIsLandscape} from '../orientation';
+
+export function GroupSwitch({selectedGroup, onSelectGroup, style}) {
+    const {t} = useLocalization();
+    const draft = useDraft();
+    const isLandscape = useIsLandscape();
+
+    return (
+        <View role="tablist" style={[styles.tabs, style]}>
+            {SLOT_GROUPS.map((slotGroup) => {
+                const isSelected = slotGroup === selectedGroup;
+                const color = isSelected ? 'text' : 'muted';
+
+                return (
+                    <Touchable
+                        key={slotGroup}
+                        role="tab"
+                        aria-selected={isSelected}
+                        disabled={!isSelected && findEmptySlot(draft, slotGroup) === null}
+                        onPress={() => onSelectGroup(slotGroup)}
+                        style={[
+                            layout.center,
+                            isLandscape && layout.tightRow,
+                            styles.tab,
+                            isSelected && styles[slotGroup],
+                        ]}>
+                        <Text variant="heading" color={color}>
+                            {t(`panel.groups.${slotGroup}`)}
+                        </Text>
+                        <SlotCount slotGroup={slotGroup} color={color} />
+                    </Touchable>
+                );
+            })}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    tabs: {flexDirection: 'row', backgroundColor: colors.surface},
+    tab: {flex: 1, height: sizes.panelTouchTarget, borderBottomWidth: 2, borderBottomColor: 'transparent'},
+    bans: {borderBottomColor: colors.secondary, backgroundColor: colors.divider},
+    allies: {borderBottomColor: colors.ally, backgroundColor: colors.allyPlate},
+    enemies: {borderBottomColor: colors.enemy, backgroundColor: colors.enemyPlate},
+});
