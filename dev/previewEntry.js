@@ -1,0 +1,15 @@
+import {createRoot} from 'react-dom/client';
+import {createAppStore} from 'app/store';
+import bundledPack from 'core/data/contentPack.json';
+import {createPreviewServices} from './preview/createPreviewServices';
+import {loadFonts} from './preview/loadFonts';
+import {Preview} from './preview/Preview';
+
+const services = createPreviewServices();
+// The interaction benchmark injects a pack past the size limit.
+const store = createAppStore({services, bundledPack: window.injectedPack ?? bundledPack});
+
+store.actions.startApp();
+loadFonts().then(() =>
+    createRoot(document.getElementById('root')).render(<Preview store={store} services={services} />),
+);

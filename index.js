@@ -1,0 +1,4 @@
+import {createDeviceServices} from 'app/composition/createDeviceServices';
+import {registerPhoneApp} from 'app/composition/registerPhoneApp';
+
+registerPhoneApp(createDeviceServices());

@@ -1,0 +1,28 @@
+import {AppRegistry} from 'react-native';
+import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
+import {App} from 'app/App';
+import {OverlayPanel} from 'app/overlayPanel/OverlayPanel';
+import {createAppStore} from 'app/store';
+import bundledPack from 'core/data/contentPack.json';
+import appConfig from '../../../app.json';
+
+/** The component that the native overlay module renders in the panel window. */
+const PANEL_COMPONENT_NAME = 'LanecallPanel';
+
+/**
+ * Creates the one store and registers both React surfaces on it. The store starts outside React because the panel
+ * outlives the Activity.
+ *
+ * @param {import('core/ports').Services} services
+ */
+export function registerPhoneApp(services) {
+    const store = createAppStore({services, bundledPack});
+    store.actions.startApp();
+
+    AppRegistry.registerComponent(appConfig.name, () => () => (
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <App store={store} />
+        </SafeAreaProvider>
+    ));
+    AppRegistry.registerComponent(PANEL_COMPONENT_NAME, () => () => <OverlayPanel store={store} />);
+}
