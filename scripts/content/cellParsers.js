@@ -14,6 +14,9 @@ export function parseText(cell) {
     if (cell === '') {
         throw new Error('expected a value, got an empty cell');
     }
+    if (/\p{Cc}/u.test(cell)) {
+        throw new Error(`expected text without control characters, got ${JSON.stringify(cell)}`);
+    }
 
     return cell;
 }

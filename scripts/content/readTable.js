@@ -10,6 +10,11 @@ function readText(filePath) {
     }
 }
 
+/** Removes the differences that editors introduce: decomposed accents, autocorrected quotes and extra whitespace. */
+function normalizeCell(cell) {
+    return cell.normalize('NFC').replace(/[‘’]/g, "'").replace(/[“”]/g, '"').replace(/\s+/g, ' ').trim();
+}
+
 /** Returns the non-empty records. Empty ones still count, so a row number equals the spreadsheet's. */
 function readRecords(filePath) {
     const text = readText(filePath);
@@ -19,7 +24,7 @@ function readRecords(filePath) {
     try {
         return parseCsv(text, {delimiter, record_delimiter: ['\r\n', '\n', '\r'], relax_column_count: true, trim: true})
             .map((cells, index) => ({
-                cells: cells.map((cell) => cell.replace(/\s+/g, ' ').trim()),
+                cells: cells.map(normalizeCell),
                 location: `${filePath}, row ${index + 1}`,
             }))
             .filter(({cells}) => cells.some((cell) => cell !== ''));
@@ -28,33 +33,31 @@ function readRecords(filePath) {
     }
 }
 
-function checkHeader({cells, location}, columnNames) {
-    const headerNames = cells.filter((cell) => cell !== '');
+/** Returns the header's names in lower case, after checking that it has each of `columnNames` once. */
+function parseHeader({cells, location}, columnNames) {
+    const headerNames = cells.map((cell) => cell.toLowerCase());
 
-    const missingName = columnNames.find((name) => !headerNames.includes(name));
-    if (missingName) {
-        throw new ContentError(
-            location,
-            `the header lacks column "${missingName}"; expected ${columnNames.join(', ')}`,
-        );
-    }
-
-    headerNames.forEach((name, index) => {
-        if (!columnNames.includes(name)) {
-            throw new ContentError(location, `unknown column "${name}"; expected ${columnNames.join(', ')}`);
+    columnNames.forEach((name) => {
+        if (!headerNames.includes(name)) {
+            throw new ContentError(
+                location,
+                `the header lacks column "${name}"; got ${cells.filter(Boolean).join(', ')}`,
+            );
         }
-        if (headerNames.indexOf(name) !== index) {
+        if (headerNames.indexOf(name) !== headerNames.lastIndexOf(name)) {
             throw new ContentError(location, `column "${name}" appears twice`);
         }
     });
+
+    return headerNames;
 }
 
-function checkAlignment({cells, location}, header) {
-    if (cells.length !== header.cells.length) {
-        throw new ContentError(location, `has ${cells.length} cells, but the header has ${header.cells.length}`);
+function checkAlignment({cells, location}, headerNames) {
+    if (cells.length !== headerNames.length) {
+        throw new ContentError(location, `has ${cells.length} cells, but the header has ${headerNames.length}`);
     }
 
-    const unnamedCell = cells.find((cell, index) => cell !== '' && header.cells[index] === '');
+    const unnamedCell = cells.find((cell, index) => cell !== '' && headerNames[index] === '');
     if (unnamedCell) {
         throw new ContentError(location, `"${unnamedCell}" is in a column without a header`);
     }
@@ -64,12 +67,12 @@ function convertToCamelCase(columnName) {
     return columnName.replace(/_(.)/g, (match, character) => character.toUpperCase());
 }
 
-function parseRow(record, header, columns) {
-    checkAlignment(record, header);
+function parseRow(record, headerNames, columns) {
+    checkAlignment(record, headerNames);
 
     const fields = Object.entries(columns).map(([columnName, parseCell]) => {
         try {
-            return [convertToCamelCase(columnName), parseCell(record.cells[header.cells.indexOf(columnName)])];
+            return [convertToCamelCase(columnName), parseCell(record.cells[headerNames.indexOf(columnName)])];
         } catch (error) {
             throw new ContentError(record.location, `column "${columnName}": ${error.message}`);
         }
@@ -92,7 +95,7 @@ function checkUniqueKeys(rows, keyColumns) {
 
 /**
  * Reads a UTF-8 CSV table as a text editor or a spreadsheet saves it: delimited by commas, semicolons or tabs, with
- * the columns in any order. A byte-order mark, empty rows and extra whitespace are ignored.
+ * the columns in any order. A byte-order mark, empty rows, extra whitespace and other named columns are ignored.
  *
  * @example
  * readTable('content/icons/heroes.csv', {columns: {hero_id: parseId, glyph: parseText}, keyColumns: ['hero_id']});
@@ -100,7 +103,7 @@ function checkUniqueKeys(rows, keyColumns) {
  *
  * @param {string} filePath
  * @param {object} schema
- * @param {Record<string, import('./cellParsers').CellParser>} schema.columns Every column, by its snake_case header.
+ * @param {Record<string, import('./cellParsers').CellParser>} schema.columns Required columns, by snake_case name.
  * @param {string[]} schema.keyColumns The columns whose combined value is unique in the table.
  * @returns {object[]} One object a row, with camelCase fields and a `location` to pass to ContentError.
  * @throws {ContentError} Names the file, the row and the cause.
@@ -111,8 +114,8 @@ export function readTable(filePath, {columns, keyColumns}) {
         throw new ContentError(filePath, 'expected a header and at least one row');
     }
 
-    checkHeader(header, Object.keys(columns));
-    const rows = records.map((record) => parseRow(record, header, columns));
+    const headerNames = parseHeader(header, Object.keys(columns));
+    const rows = records.map((record) => parseRow(record, headerNames, columns));
     checkUniqueKeys(rows, keyColumns);
 
     return rows;

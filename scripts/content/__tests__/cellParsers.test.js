@@ -1,4 +1,11 @@
-import {createListParser, createNumberParser, parseId, parseIsoDate, parsePositiveInteger} from '../cellParsers';
+import {
+    createListParser,
+    createNumberParser,
+    parseId,
+    parseIsoDate,
+    parsePositiveInteger,
+    parseText,
+} from '../cellParsers';
 
 it.each(['', '1.234', '1,234', '1e2', '52.3.1', '101', '-1'])('rejects "%s" as a number from 0 to 100', (cell) => {
     expect(() => createNumberParser(0, 100)(cell)).toThrow('expected a number from 0 to 100 with at most 2 decimals');
@@ -14,6 +21,10 @@ it.each(['0', '1.5', '1,000'])('rejects "%s" as a positive integer', (cell) => {
 
 it('rejects a display name as an id', () => {
     expect(() => parseId('Yu Zhong')).toThrow('expected a lower-case id');
+});
+
+it('rejects a control character in text', () => {
+    expect(() => parseText('Miya\0')).toThrow('expected text without control characters');
 });
 
 it('trims the entries of a list', () => {

@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import {createNumberParser, parseId} from '../cellParsers';
+import {createNumberParser, parseId, parseText} from '../cellParsers';
 import {readTable} from '../readTable';
 
 const SCHEMA = {columns: {hero_id: parseId, win_rate: createNumberParser(0, 100)}, keyColumns: ['hero_id']};
@@ -31,9 +31,20 @@ it.each([
     ['quoted cells', '"hero_id","win_rate"\n"miya","52,3"\n'],
     ['reordered columns', 'win_rate,hero_id\n52.3,miya\n'],
     ['stray spaces', ' hero_id , win_rate\n miya\u00A0, 52.3 \n'],
+    ['a capitalized header', 'Hero_ID,WIN_RATE\nmiya,52.3\n'],
+    ['a column of notes', 'hero_id,win_rate,note\nmiya,52.3,new\n'],
     ['an empty trailing column', 'hero_id,win_rate,\nmiya,52.3,\n'],
 ])('reads a table with %s', (description, contents) => {
     expect(readContents(contents)).toMatchObject([{heroId: 'miya', winRate: 52.3}]);
+});
+
+it.each([
+    ['an autocorrected apostrophe', 'Chang’e', "Chang'e"],
+    ['a decomposed accent', 'Le\u0301o', 'L\u00E9o'],
+])('normalizes %s', (description, cell, expectedName) => {
+    fs.writeFileSync(filePath, `name\n${cell}\n`);
+
+    expect(readTable(filePath, {columns: {name: parseText}, keyColumns: ['name']})[0].name).toBe(expectedName);
 });
 
 it('counts empty rows in a location', () => {
@@ -44,7 +55,6 @@ it.each([
     ['rates.csv: expected a header and at least one row', ''],
     ['rates.csv: cannot be read as UTF-8 CSV', Buffer.from('hero_id,win_rate\nmiyà,52.3\n', 'latin1')],
     ['rates.csv, row 1: the header lacks column "win_rate"', 'hero_id\nmiya\n'],
-    ['rates.csv, row 1: unknown column "note"', 'hero_id,win_rate,note\nmiya,52.3,new\n'],
     ['rates.csv, row 1: column "win_rate" appears twice', 'hero_id,win_rate,win_rate\nmiya,52.3,50\n'],
     ['rates.csv, row 2: has 3 cells, but the header has 2', 'hero_id,win_rate\nmiya,52,3\n'],
     ['rates.csv, row 2: "3" is in a column without a header', 'hero_id,win_rate,\nmiya,52,3\n'],
