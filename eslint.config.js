@@ -21,6 +21,11 @@ const NO_ACTIVITY_COMPONENTS = {
     message: 'This API does not work in the overlay window (docs/overlay.md).',
 };
 
+const LITERAL_TEXT_SELECTORS = [
+    'JSXText[value=/[a-z]/i]',
+    'JSXAttribute[name.name=/(label|title|description|message|note|caption|placeholder)$/i] > Literal',
+];
+
 function restrictImports(files, patterns) {
     return {
         files,
@@ -55,6 +60,18 @@ module.exports = [
         files: ['src/**'],
         languageOptions: {globals: {performance: 'readonly', TextEncoder: 'readonly'}},
         rules: {'no-restricted-globals': ['error', 'window', 'document', 'navigator', 'localStorage', 'crypto']},
+    },
+    {
+        files: ['src/app/**'],
+        rules: {
+            'no-restricted-syntax': [
+                'error',
+                ...LITERAL_TEXT_SELECTORS.map((selector) => ({
+                    selector,
+                    message: 'Player-facing text belongs in app/i18n.',
+                })),
+            ],
+        },
     },
     restrictImports(['index.js', 'src/**'], []),
     restrictImports(['src/core/**'], [NO_PLATFORM, NO_INFRA, NO_APP]),

@@ -21,16 +21,9 @@ function isStrayTap(tap) {
 }
 
 /** The base of every control: a Pressable with pressed and disabled looks. `onPress` receives no argument. */
-export function Touchable({
-    as: PressableComponent = Pressable,
-    role = 'button',
-    onPress,
-    disabled = false,
-    isDimmed = disabled,
-    style,
-    ...pressableProps
-}) {
-    const controlId = useId();
+export function Touchable({role = 'button', onPress, disabled = false, isDimmed = disabled, style, ...pressableProps}) {
+    // The label is part of the identity because list rows are reused for other heroes.
+    const controlId = `${useId()} ${pressableProps['aria-label']}`;
 
     function handlePress(event) {
         const {pageX, pageY} = event?.nativeEvent ?? {};
@@ -42,7 +35,7 @@ export function Touchable({
     }
 
     return (
-        <PressableComponent
+        <Pressable
             role={role}
             disabled={disabled}
             onPress={handlePress}

@@ -63,5 +63,5 @@ export function describeBan(suggestion, localization) {
         describeWinRate(tierRow, localization),
     ].filter(Boolean);
 
-    return {reason, evidence, summary: suggestion.reasonType === 'tier' ? evidence[0].label : reason};
+    return {reason, evidence, summary: suggestion.reasonType === 'banRate' ? banRate : evidence[0].label};
 }

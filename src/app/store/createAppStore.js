@@ -60,5 +60,5 @@ export function createAppStore({services, bundledPack}) {
         await Promise.all([overlay.checkOverlay(), content.refreshContent()]);
     }
 
-    return {...store, actions: {...toast, ...draft, ...settings, ...preparations, ...overlay, startApp}};
+    return {...store, actions: {...toast, ...draft, ...settings, ...preparations, ...content, ...overlay, startApp}};
 }

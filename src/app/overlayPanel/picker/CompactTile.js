@@ -17,5 +17,5 @@ export function CompactTile({hero, usedGroup, onSelect, style}) {
 }
 
 const styles = StyleSheet.create({
-    tile: {height: 47},
+    tile: {height: 47, paddingBottom: 3},
 });

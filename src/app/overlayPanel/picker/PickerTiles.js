@@ -18,7 +18,7 @@ export function PickerTiles({heroes, usedHeroes, onSelectHero}) {
                     hero={hero}
                     usedGroup={usedHeroes.get(hero.id)}
                     iconSize={isLandscape ? 46 : 40}
-                    maxNameLength={8}
+
                     onSelect={onSelectHero}
                     style={isLandscape ? styles.landscapeTile : styles.portraitTile}
                 />
@@ -29,6 +29,6 @@ export function PickerTiles({heroes, usedHeroes, onSelectHero}) {
 
 const styles = StyleSheet.create({
     landscapeGrid: {paddingHorizontal: 4},
-    landscapeTile: {width: '16.6%', padding: 1.5},
+    landscapeTile: {width: '16.6%', paddingHorizontal: 1.5},
     portraitTile: {width: '33.3%', height: 64},
 });

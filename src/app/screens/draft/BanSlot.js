@@ -13,7 +13,7 @@ export function BanSlot({slotIndex, onOpenPicker}) {
     return (
         <SlotButton
             slot={slot}
-            accessibilityLabel={accessibilityLabel}
+            aria-label={accessibilityLabel}
             onPress={() => onOpenPicker(slot)}
             style={styles.target}>
             <View style={[layout.center, styles.slot]}>

@@ -10,7 +10,7 @@ export function TeamSlot({slot, onOpenPicker, onOpenBuild}) {
     return (
         <SlotButton
             slot={slot}
-            accessibilityLabel={accessibilityLabel}
+            aria-label={accessibilityLabel}
             onPress={isMine && hero ? onOpenBuild : () => onOpenPicker(slot)}
             style={styles.slot}>
             <Entrance key={hero?.id} animation={hero && 'scale'} style={layout.fill}>

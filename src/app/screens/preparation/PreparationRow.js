@@ -1,5 +1,4 @@
 import {StyleSheet, View} from 'react-native';
-import {Pressable} from 'react-native-gesture-handler';
 import {GameIcon, Icon, LaneLabel, Text, Touchable} from 'app/components';
 import {useLocalization} from 'app/i18n';
 import {useActions, useCatalog} from 'app/store';
@@ -23,8 +22,7 @@ export function PreparationRow({preparation, onEdit}) {
     return (
         <SwipeToDelete onDelete={handleDelete}>
             <Touchable
-                as={Pressable}
-                accessibilityLabel={labelParts.join(', ')}
+                aria-label={labelParts.join(', ')}
                 accessibilityActions={[{name: 'delete', label: t('common.delete')}]}
                 onAccessibilityAction={handleDelete}
                 onPress={() => onEdit(preparation)}

@@ -1,0 +1,59 @@
+import {DeviceEventEmitter} from 'react-native';
+import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {App} from 'app/App';
+import {OverlayPanel} from 'app/overlayPanel/OverlayPanel';
+import {createTestServices, flushPromises, startStore} from './startStore';
+
+const INSETS = {top: 24, bottom: 12, left: 0, right: 0};
+
+/** Runs `action`, then waits for the state changes and renders that follow from it. */
+export function runAndSettle(action) {
+    return act(async () => {
+        action();
+        await flushPromises();
+    });
+}
+
+async function renderSurface(renderRoot, {pack, services: givenServices, ...storedState}) {
+    const services = givenServices ?? createTestServices(storedState);
+    const store = await startStore(services, pack);
+    render(renderRoot(store));
+    await runAndSettle(() => {});
+
+    return {store, services};
+}
+
+/** `options` are those of `createTestServices`, or ready `services`, and an optional `pack`. */
+export function renderApp(options = {}) {
+    return renderSurface(
+        (store) => (
+            <SafeAreaInsetsContext value={INSETS}>
+                <App store={store} />
+            </SafeAreaInsetsContext>
+        ),
+        options,
+    );
+}
+
+/** Renders the panel alone, as the overlay window does: without the app's providers. */
+export function renderPanel(options = {}) {
+    return renderSurface((store) => <OverlayPanel store={store} />, options);
+}
+
+/** Presses the first match, since the picker lists a likely hero twice. */
+export function pressControl(role, name) {
+    const [control] = screen.getAllByRole(role, {name});
+
+    return runAndSettle(() => fireEvent.press(control));
+}
+
+export async function pressButtons(...names) {
+    for (const name of names) {
+        await pressControl('button', name);
+    }
+}
+
+export function pressAndroidBack() {
+    return runAndSettle(() => DeviceEventEmitter.emit('hardwareBackPress'));
+}
