@@ -1,0 +1,21 @@
+// Writes the committed images: the README's screenshots and the Overlay tab's illustration.
+import {test} from '@playwright/test';
+import sharp from 'sharp';
+import {captureScene, isPanelScene} from './scenes';
+
+const SCENE_NAMES_BY_OUTPUT_PATH = {
+    'docs/screenshots/draft.webp': 'draft',
+    'docs/screenshots/build.webp': 'build',
+    'docs/screenshots/picker.webp': 'picker',
+    'docs/screenshots/tier-list.webp': 'tier-list',
+    'docs/screenshots/panel-picker.webp': 'panel-picker',
+    'src/app/assets/overlay.webp': 'panel',
+};
+
+for (const [outputPath, sceneName] of Object.entries(SCENE_NAMES_BY_OUTPUT_PATH)) {
+    test(outputPath, async ({page}) => {
+        const size = isPanelScene(sceneName) ? '780x360' : '360x780';
+        const screenshot = await captureScene(page, {sceneName, language: 'en', size});
+        await sharp(screenshot).webp({quality: 88}).toFile(outputPath);
+    });
+}
