@@ -71,7 +71,7 @@
         </style>
     </head>
     <body>
-        <div id="root"></div>
+        <div id="root">Bundling the preview. The first load takes about a minute.</div>
         <script>
             const isProduction = new URLSearchParams(location.search).has('production');
             const bundleScript = document.createElement('script');
