@@ -6,18 +6,18 @@ const SUGGESTION_COUNT = 5;
 const SCORE_TOLERANCE = 1e-9;
 
 /**
- * Returns a function that gives, for a hero, the share of `draftedIds` whose related heroes include it.
+ * Maps a hero to the share of `draftedIds` whose related heroes include it; a hero that is absent has a share of 0.
  * Counting from the few drafted heroes avoids a list search for each hero of the roster.
  */
-export function createShareLookup(draftedIds, getRelatedIds) {
-    const countsByHeroId = new Map();
+export function indexSharesByHeroId(draftedIds, getRelatedIds) {
+    const sharesByHeroId = new Map();
     draftedIds.forEach((draftedId) => {
         new Set(getRelatedIds(draftedId)).forEach((heroId) => {
-            countsByHeroId.set(heroId, (countsByHeroId.get(heroId) ?? 0) + 1);
+            sharesByHeroId.set(heroId, (sharesByHeroId.get(heroId) ?? 0) + 1 / draftedIds.length);
         });
     });
 
-    return (heroId) => (countsByHeroId.has(heroId) ? countsByHeroId.get(heroId) / draftedIds.length : 0);
+    return sharesByHeroId;
 }
 
 function ranksBefore(candidate, other) {
@@ -31,11 +31,9 @@ function ranksBefore(candidate, other) {
     return candidate.heroId < other.heroId;
 }
 
-/** Returns the name of the largest term; on a tie, the one listed first. */
-function findLargestTerm(terms) {
-    const largestValue = Math.max(...Object.values(terms));
-
-    return Object.keys(terms).find((termName) => terms[termName] >= largestValue - SCORE_TOLERANCE);
+/** On a tie, returns the first index. */
+function findLargestTermIndex(terms) {
+    return terms.findIndex((term) => term >= Math.max(...terms) - SCORE_TOLERANCE);
 }
 
 function addNumbers(sum, value) {
@@ -43,36 +41,35 @@ function addNumbers(sum, value) {
 }
 
 /**
- * Returns the five free heroes with the highest sum of the weighted terms that `getTerms(hero, tierRow)` names.
+ * Returns the five free heroes with the highest sum of the weighted terms that `getTerms(hero, tierRow)` lists.
+ * `reasonTypes` names those terms, in the same order.
  * Keeps only the leaders while scanning, which is cheaper than sorting the roster.
  */
-export function rankFreeHeroes({catalog, draft, rankBand, heroes, getTerms}) {
+export function rankFreeHeroes({catalog, draft, rankBand, heroes, reasonTypes, getTerms}) {
     const usedHeroes = indexSlotGroupsByHeroId(draft);
     const tierRows = catalog.tierRowsByBand[rankBand];
     const leaders = [];
+    let qualifyingScore = 0;
 
     heroes.forEach((hero) => {
-        if (usedHeroes.has(hero.id)) {
-            return;
-        }
         const tierRow = tierRows.get(hero.id);
         const terms = getTerms(hero, tierRow);
-        const candidate = {heroId: hero.id, score: Object.values(terms).reduce(addNumbers), tierRow, terms};
+        const score = terms.reduce(addNumbers);
+        if (score < qualifyingScore - SCORE_TOLERANCE || usedHeroes.has(hero.id)) {
+            return;
+        }
 
-        let rankIndex = leaders.length;
-        while (rankIndex > 0 && ranksBefore(candidate, leaders[rankIndex - 1])) {
-            rankIndex -= 1;
-        }
-        if (rankIndex < SUGGESTION_COUNT) {
-            leaders.splice(rankIndex, 0, candidate);
-            leaders.splice(SUGGESTION_COUNT);
-        }
+        const candidate = {heroId: hero.id, score, tierRow, terms};
+        const rankIndex = leaders.findLastIndex((leader) => ranksBefore(leader, candidate)) + 1;
+        leaders.splice(rankIndex, 0, candidate);
+        leaders.splice(SUGGESTION_COUNT);
+        qualifyingScore = leaders[SUGGESTION_COUNT - 1]?.score ?? 0;
     });
 
     return leaders.map(({heroId, score, tierRow, terms}) => ({
         heroId,
         score,
         tierRow,
-        reasonType: findLargestTerm(terms),
+        reasonType: reasonTypes[findLargestTermIndex(terms)],
     }));
 }

@@ -1,9 +1,11 @@
 import {listHeroIds} from 'core/draft';
-import {createShareLookup, rankFreeHeroes, TIER_SCORES} from './ranking';
+import {indexSharesByHeroId, rankFreeHeroes, TIER_SCORES} from './ranking';
 
 /** @import {Catalog, RankBand, TierRow} from 'core/content' */
 
-const WEIGHTS = {banRate: 0.5, tier: 0.3, threat: 0.2};
+const WEIGHTS = {banRate: 0.5, threat: 0.2, tier: 0.3};
+// In the order of the terms. The tier is last, so that any other term wins a tie for the reason.
+const REASON_TYPES = ['banRate', 'threat', 'tier'];
 
 /**
  * @typedef {object} BanSuggestion
@@ -22,17 +24,18 @@ const WEIGHTS = {banRate: 0.5, tier: 0.3, threat: 0.2};
  */
 export function suggestBans({catalog, draft, rankBand}) {
     const allyIds = listHeroIds(draft, 'allies');
-    const getThreatShare = createShareLookup(allyIds, (allyId) => catalog.counterIdsByHeroId.get(allyId));
-    // The tier is listed last so that any other term wins a tie for the reason.
-    const getTerms = (hero, tierRow) => ({
-        banRate: (WEIGHTS.banRate * tierRow.banRate) / 100,
-        threat: WEIGHTS.threat * getThreatShare(hero.id),
-        tier: WEIGHTS.tier * TIER_SCORES[tierRow.tier],
-    });
+    const threatShares = indexSharesByHeroId(allyIds, (allyId) => catalog.counterIdsByHeroId.get(allyId));
+    const getTerms = (hero, tierRow) => [
+        (WEIGHTS.banRate * tierRow.banRate) / 100,
+        WEIGHTS.threat * (threatShares.get(hero.id) ?? 0),
+        WEIGHTS.tier * TIER_SCORES[tierRow.tier],
+    ];
 
-    return rankFreeHeroes({catalog, draft, rankBand, heroes: catalog.heroes, getTerms}).map((suggestion) => {
-        const {counters} = catalog.metaByHeroId.get(suggestion.heroId);
+    return rankFreeHeroes({catalog, draft, rankBand, heroes: catalog.heroes, reasonTypes: REASON_TYPES, getTerms}).map(
+        (suggestion) => {
+            const {counters} = catalog.metaByHeroId.get(suggestion.heroId);
 
-        return {...suggestion, threatenedAllyIds: allyIds.filter((allyId) => counters.includes(allyId))};
-    });
+            return {...suggestion, threatenedAllyIds: allyIds.filter((allyId) => counters.includes(allyId))};
+        },
+    );
 }

@@ -1,9 +1,11 @@
 import {listHeroIds, listOpenLanes} from 'core/draft';
-import {createShareLookup, rankFreeHeroes, TIER_SCORES} from './ranking';
+import {indexSharesByHeroId, rankFreeHeroes, TIER_SCORES} from './ranking';
 
 /** @import {Catalog, Lane, RankBand, TierRow} from 'core/content' */
 
-const WEIGHTS = {tier: 0.4, counter: 0.3, synergy: 0.2, lane: 0.1};
+const WEIGHTS = {counter: 0.3, synergy: 0.2, lane: 0.1, tier: 0.4};
+// In the order of the terms. The tier is last, so that any other term wins a tie for the reason.
+const REASON_TYPES = ['counter', 'synergy', 'lane', 'tier'];
 
 /**
  * @typedef {object} PickSuggestion
@@ -33,22 +35,21 @@ export function suggestPicks({catalog, draft, rankBand, lane = null, candidateHe
     const enemyIds = listHeroIds(draft, 'enemies');
     const openLanes = listOpenLanes(draft);
     const isOpenLane = (heroLane) => openLanes.includes(heroLane);
-    const getCounterShare = createShareLookup(enemyIds, (enemyId) => catalog.counterIdsByHeroId.get(enemyId));
-    const getSynergyShare = createShareLookup(allyIds, (allyId) => catalog.metaByHeroId.get(allyId).synergies);
+    const counterShares = indexSharesByHeroId(enemyIds, (enemyId) => catalog.counterIdsByHeroId.get(enemyId));
+    const synergyShares = indexSharesByHeroId(allyIds, (allyId) => catalog.metaByHeroId.get(allyId).synergies);
 
     const candidateIdSet = candidateHeroIds && new Set(candidateHeroIds);
     const heroes = catalog.heroes.filter(
         (hero) => (!lane || hero.lanes.includes(lane)) && (!candidateIdSet || candidateIdSet.has(hero.id)),
     );
-    // The tier is listed last so that any other term wins a tie for the reason.
-    const getTerms = (hero, tierRow) => ({
-        counter: WEIGHTS.counter * getCounterShare(hero.id),
-        synergy: WEIGHTS.synergy * getSynergyShare(hero.id),
-        lane: hero.lanes.some(isOpenLane) ? WEIGHTS.lane : 0,
-        tier: WEIGHTS.tier * TIER_SCORES[tierRow.tier],
-    });
+    const getTerms = (hero, tierRow) => [
+        WEIGHTS.counter * (counterShares.get(hero.id) ?? 0),
+        WEIGHTS.synergy * (synergyShares.get(hero.id) ?? 0),
+        hero.lanes.some(isOpenLane) ? WEIGHTS.lane : 0,
+        WEIGHTS.tier * TIER_SCORES[tierRow.tier],
+    ];
 
-    return rankFreeHeroes({catalog, draft, rankBand, heroes, getTerms}).map((suggestion) => {
+    return rankFreeHeroes({catalog, draft, rankBand, heroes, reasonTypes: REASON_TYPES, getTerms}).map((suggestion) => {
         const {counters, synergies} = catalog.metaByHeroId.get(suggestion.heroId);
         const strongerHeroIds = catalog.counterIdsByHeroId.get(suggestion.heroId);
         const playableLanes = lane ? [lane] : catalog.heroesById.get(suggestion.heroId).lanes;
