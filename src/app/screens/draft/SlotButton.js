@@ -3,9 +3,6 @@ import {Touchable} from 'app/components';
 import {useLocalization} from 'app/i18n';
 import {useActions} from 'app/store';
 
-// A Pressable that has a long-press handler reports no press when the finger lifts after one.
-function suppressPress() {}
-
 /** A slot that a long press clears. TalkBack offers the same as an action, and the picker as a button. */
 export function SlotButton({slot, ...touchableProps}) {
     const {t} = useLocalization();
@@ -16,7 +13,8 @@ export function SlotButton({slot, ...touchableProps}) {
     return (
         <GestureDetector gesture={longPressGesture} touchAction="pan-y">
             <Touchable
-                onLongPress={suppressPress}
+                // Without its own handler, Pressable reports a press after a long press. A second clear is a no-op.
+                onLongPress={handleClear}
                 accessibilityActions={[{name: 'clear', label: t('slot.clear')}]}
                 onAccessibilityAction={handleClear}
                 {...touchableProps}
