@@ -2,6 +2,6 @@ const importAliases = require('./importAliases');
 
 module.exports = {
     presets: ['module:@react-native/babel-preset'],
-    // The worklets plugin must be last.
-    plugins: [['module-resolver', {alias: importAliases}], 'react-native-worklets/plugin'],
+    // React Compiler must be first, and the worklets plugin last.
+    plugins: ['react-compiler', ['module-resolver', {alias: importAliases}], 'react-native-worklets/plugin'],
 };

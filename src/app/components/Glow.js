@@ -1,4 +1,3 @@
-import {memo} from 'react';
 import {Image, StyleSheet} from 'react-native';
 import {glowImage, heroColorsByIconKey} from 'app/assets/generated';
 import {colors} from 'app/theme';
@@ -14,7 +13,7 @@ function getHeroTint(hero) {
 }
 
 /** A radial glow in the colour of a `hero` or a `slotGroup`. `style` gives its position and size. Render it first. */
-export const Glow = memo(function Glow({hero, slotGroup = 'allies', style}) {
+export function Glow({hero, slotGroup = 'allies', style}) {
     const {color, opacity} = hero ? getHeroTint(hero) : TINTS_BY_SLOT_GROUP[slotGroup];
 
     return (
@@ -26,7 +25,7 @@ export const Glow = memo(function Glow({hero, slotGroup = 'allies', style}) {
             style={[styles.glow, {opacity}, style]}
         />
     );
-});
+}
 
 const styles = StyleSheet.create({
     glow: {position: 'absolute', pointerEvents: 'none'},

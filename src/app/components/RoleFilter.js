@@ -1,4 +1,3 @@
-import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useLocalization} from 'app/i18n';
 import {colors, layout, ROLE_ICONS, spacing} from 'app/theme';
@@ -8,7 +7,7 @@ import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 /** A null role means all roles. */
-export const RoleFilter = memo(function RoleFilter({selectedRole, onSelectRole}) {
+export function RoleFilter({selectedRole, onSelectRole}) {
     const {t} = useLocalization();
 
     return (
@@ -35,7 +34,7 @@ export const RoleFilter = memo(function RoleFilter({selectedRole, onSelectRole})
             })}
         </View>
     );
-});
+}
 
 const styles = StyleSheet.create({
     bar: {flexDirection: 'row', paddingHorizontal: spacing.sm, borderBottomWidth: 1, borderBottomColor: colors.divider},

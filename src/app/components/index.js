@@ -35,6 +35,7 @@ export {Notice} from './Notice';
 export {OptionRow} from './OptionRow';
 export {RateBar} from './RateBar';
 export {ResetButton} from './ResetButton';
+export {RetainedView} from './RetainedView';
 export {RoleFilter} from './RoleFilter';
 export {Screen} from './Screen';
 export {ScreenHeader} from './ScreenHeader';

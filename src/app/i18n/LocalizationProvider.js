@@ -1,4 +1,4 @@
-import {createContext, useContext, useMemo} from 'react';
+import {createContext, useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppState, useCatalog} from 'app/store';
 import {createLocalization} from './createLocalization';
@@ -10,7 +10,7 @@ export function LocalizationProvider({children}) {
     const language = useAppState(selectLanguage);
     const catalog = useCatalog();
     const {t} = useTranslation('translation', {i18n, lng: language});
-    const localization = useMemo(() => createLocalization({t, language, catalog}), [t, language, catalog]);
+    const localization = createLocalization({t, language, catalog});
 
     return <LocalizationContext value={localization}>{children}</LocalizationContext>;
 }

@@ -1,6 +1,7 @@
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {TabRouter, useNavigationBuilder} from '@react-navigation/native';
+import {RetainedView} from 'app/components';
 import {layout} from 'app/theme';
 import {TabBar} from './TabBar';
 
@@ -15,16 +16,14 @@ export function TabNavigator({children}) {
 
     return (
         <NavigationContent>
-            {visitedIndexes.map((index) => (
-                <View key={index} style={index === state.index ? layout.fill : styles.hidden}>
-                    {descriptors[state.routes[index].key].render()}
-                </View>
-            ))}
+            <View style={layout.fill}>
+                {visitedIndexes.map((index) => (
+                    <RetainedView key={index} isHidden={index !== state.index}>
+                        {descriptors[state.routes[index].key].render()}
+                    </RetainedView>
+                ))}
+            </View>
             <TabBar tabNames={state.routeNames} selectedIndex={state.index} onSelectTab={navigation.navigate} />
         </NavigationContent>
     );
 }
-
-const styles = StyleSheet.create({
-    hidden: {display: 'none'},
-});

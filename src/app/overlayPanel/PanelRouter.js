@@ -1,4 +1,5 @@
-import {useMemo, useState} from 'react';
+import {useState} from 'react';
+import {RetainedView} from 'app/components';
 import {BansView} from './BansView';
 import {BuildView} from './BuildView';
 import {LandscapeDraftView} from './draftView/LandscapeDraftView';
@@ -20,18 +21,22 @@ const VIEWS_BY_NAME = {
 export function PanelRouter() {
     const DraftView = useIsLandscape() ? LandscapeDraftView : PortraitDraftView;
     const [route, setRoute] = useState({name: 'draft'});
-    const router = useMemo(
-        () => ({
-            showDraft: () => setRoute({name: 'draft'}),
-            showPicker: (slot) => setRoute({name: 'picker', slot}),
-            showSlotEditor: (slot) => setRoute({name: 'slotEditor', slot}),
-            showBans: () => setRoute({name: 'bans'}),
-            showBuild: () => setRoute({name: 'build'}),
-            showReset: () => setRoute({name: 'reset'}),
-        }),
-        [],
-    );
-    const CurrentView = route.name === 'draft' ? DraftView : VIEWS_BY_NAME[route.name];
+    const router = {
+        showDraft: () => setRoute({name: 'draft'}),
+        showPicker: (slot) => setRoute({name: 'picker', slot}),
+        showSlotEditor: (slot) => setRoute({name: 'slotEditor', slot}),
+        showBans: () => setRoute({name: 'bans'}),
+        showBuild: () => setRoute({name: 'build'}),
+        showReset: () => setRoute({name: 'reset'}),
+    };
+    const CoveringView = VIEWS_BY_NAME[route.name];
 
-    return <CurrentView router={router} slot={route.slot} />;
+    return (
+        <>
+            <RetainedView isHidden={route.name !== 'draft'}>
+                <DraftView router={router} />
+            </RetainedView>
+            {CoveringView && <CoveringView router={router} slot={route.slot} />}
+        </>
+    );
 }

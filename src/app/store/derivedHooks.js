@@ -1,4 +1,3 @@
-import {useMemo} from 'react';
 import {composeBuild} from 'core/build';
 import {getAccessStatus} from 'core/overlayAccess';
 import {listUsablePreparations} from 'core/preparation';
@@ -9,7 +8,7 @@ export function useUsablePreparations() {
     const catalog = useCatalog();
     const preparations = useAppState((state) => state.preparations);
 
-    return useMemo(() => listUsablePreparations(catalog, preparations), [catalog, preparations]);
+    return listUsablePreparations(catalog, preparations);
 }
 
 /** Returns the build of the player's hero, or null while that slot is empty. */
@@ -20,29 +19,19 @@ export function useMyBuild() {
     const lane = draft.allyLanes[draft.myIndex];
     const enemyIds = draft.enemies;
 
-    return useMemo(
-        () => (heroId === null ? null : composeBuild({catalog, heroId, lane, enemyIds, preparations})),
-        [catalog, heroId, lane, enemyIds, preparations],
-    );
+    return heroId === null ? null : composeBuild({catalog, heroId, lane, enemyIds, preparations});
 }
 
 export function usePickSuggestions({lane, isMyHeroesOnly = false}) {
     const draftContext = useDraftContext();
     const preparations = useUsablePreparations();
+    const candidateHeroIds = isMyHeroesOnly ? preparations.map(({heroId}) => heroId) : undefined;
 
-    return useMemo(() => {
-        if (!isMyHeroesOnly) {
-            return suggestPicks({...draftContext, lane});
-        }
-
-        return suggestPicks({...draftContext, lane, candidateHeroIds: preparations.map(({heroId}) => heroId)});
-    }, [draftContext, lane, isMyHeroesOnly, preparations]);
+    return suggestPicks({...draftContext, lane, candidateHeroIds});
 }
 
 export function useBanSuggestions() {
-    const draftContext = useDraftContext();
-
-    return useMemo(() => suggestBans(draftContext), [draftContext]);
+    return suggestBans(useDraftContext());
 }
 
 export function useAccessStatus() {

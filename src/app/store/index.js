@@ -6,6 +6,7 @@ export {
     usePickSuggestions,
     useUsablePreparations,
 } from './derivedHooks';
+export {PausableStoreProvider} from './PausableStoreProvider';
 export {
     StoreContext,
     useActions,

@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useState} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {useLocalization} from 'app/i18n';
 import {useCatalog} from 'app/store';
@@ -26,7 +26,7 @@ export function HeroSearch({usedHeroes, likely, onSelectHero}) {
     const catalog = useCatalog();
     const [query, setQuery] = useState('');
     const [role, setRole] = useState(null);
-    const heroes = useMemo(() => searchHeroes({catalog, query, role}), [catalog, query, role]);
+    const heroes = searchHeroes({catalog, query, role});
     const isBrowsing = query.trim() === '';
 
     function renderCell(hero, key) {

@@ -1,10 +1,9 @@
-import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors, layout} from 'app/theme';
 import {KEYPAD_KEYS} from 'core/search';
 import {KeypadKey} from './KeypadKey';
 
-export const Keypad = memo(function Keypad({selectedKey, onSelectKey}) {
+export function Keypad({selectedKey, onSelectKey}) {
     return (
         <View style={[layout.wrap, styles.keypad]}>
             {KEYPAD_KEYS.map((initials) => (
@@ -17,7 +16,7 @@ export const Keypad = memo(function Keypad({selectedKey, onSelectKey}) {
             ))}
         </View>
     );
-});
+}
 
 const styles = StyleSheet.create({
     keypad: {justifyContent: 'center', backgroundColor: colors.surface},

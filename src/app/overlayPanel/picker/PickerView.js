@@ -1,5 +1,6 @@
 import {useState} from 'react';
-import {UndoButton} from 'app/components';
+import {View} from 'react-native';
+import {RetainedView, UndoButton} from 'app/components';
 import {useLocalization} from 'app/i18n';
 import {useDraftContext} from 'app/store';
 import {layout, sizes} from 'app/theme';
@@ -20,9 +21,8 @@ export function PickerView({router, slot: initialSlot}) {
     const isLandscape = useIsLandscape();
     const {slot, lastFilledSlot, enterHero, undoEntry, selectGroup} = useHeroEntry(initialSlot, router.showDraft);
     const [selectedKey, setSelectedKey] = useState(null);
-    const heroes = selectedKey
-        ? listHeroesForKey({catalog, key: selectedKey})
-        : rankLikelyHeroes({catalog, draft, rankBand, ...slot}).slice(0, LIKELY_TILE_COUNT);
+    const likelyHeroes = rankLikelyHeroes({catalog, draft, rankBand, ...slot}).slice(0, LIKELY_TILE_COUNT);
+    const usedHeroes = indexSlotGroupsByHeroId(draft);
     const groupSwitch = (
         <GroupSwitch selectedGroup={slot.slotGroup} onSelectGroup={selectGroup} style={isLandscape && layout.fill} />
     );
@@ -40,7 +40,18 @@ export function PickerView({router, slot: initialSlot}) {
             </PanelHeader>
             {!isLandscape && groupSwitch}
             <PickerCaption slot={slot} selectedKey={selectedKey} lastFilledSlot={lastFilledSlot} />
-            <PickerTiles heroes={heroes} usedHeroes={indexSlotGroupsByHeroId(draft)} onSelectHero={selectHero} />
+            <View style={layout.fill}>
+                <RetainedView isHidden={selectedKey !== null}>
+                    <PickerTiles heroes={likelyHeroes} usedHeroes={usedHeroes} onSelectHero={selectHero} />
+                </RetainedView>
+                {selectedKey && (
+                    <PickerTiles
+                        heroes={listHeroesForKey({catalog, key: selectedKey})}
+                        usedHeroes={usedHeroes}
+                        onSelectHero={selectHero}
+                    />
+                )}
+            </View>
             <Keypad selectedKey={selectedKey} onSelectKey={setSelectedKey} />
         </>
     );

@@ -1,4 +1,3 @@
-import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {useReducedMotion} from 'react-native-reanimated';
 import {Text, Touchable} from 'app/components';
@@ -13,7 +12,7 @@ const SLIDE_TRANSITION = {
     transitionTimingFunction: 'ease-out',
 };
 
-export const SuggestionTabs = memo(function SuggestionTabs({selectedTab, onSelectTab}) {
+export function SuggestionTabs({selectedTab, onSelectTab}) {
     const {t} = useLocalization();
     const isMotionReduced = useReducedMotion();
     const underlinePosition = {transform: [{translateX: TABS.indexOf(selectedTab) * TAB_WIDTH}]};
@@ -35,7 +34,7 @@ export const SuggestionTabs = memo(function SuggestionTabs({selectedTab, onSelec
             <Animated.View style={[styles.underline, underlinePosition, !isMotionReduced && SLIDE_TRANSITION]} />
         </View>
     );
-});
+}
 
 const styles = StyleSheet.create({
     tabs: {flexDirection: 'row'},

@@ -1,4 +1,3 @@
-import {useMemo} from 'react';
 import {StyleSheet} from 'react-native';
 import {Badge, Glow, HeroSearch, IconButton, Screen, ScreenHeader} from 'app/components';
 import {useSlot} from 'app/hooks/useSlot';
@@ -26,13 +25,10 @@ export function HeroPickerScreen({slot, onBack, onShowDraft, onShowBuild}) {
     const {setHero, clearSlot} = useActions();
     const draftContext = useDraftContext();
     const {hero, isMine, slotName} = useSlot(slot);
-    const likely = useMemo(
-        () => ({
-            heroes: rankLikelyHeroes({...draftContext, ...slot}),
-            note: describeLikelyHeroes(slot.slotGroup, listNeededLanes({...draftContext, ...slot}), t),
-        }),
-        [draftContext, slot, t],
-    );
+    const likely = {
+        heroes: rankLikelyHeroes({...draftContext, ...slot}),
+        note: describeLikelyHeroes(slot.slotGroup, listNeededLanes({...draftContext, ...slot}), t),
+    };
 
     function selectHero(heroId) {
         setHero({...slot, heroId});

@@ -17,7 +17,8 @@ export function usePreparationChoices(initialChoices) {
         return {hero, choices: null, setChoice};
     }
 
-    const {emblemId, spellId, lane = hero.lanes[0]} = explicitChoices;
+    const {emblemId, spellId} = explicitChoices;
+    const lane = explicitChoices.lane ?? hero.lanes[0];
     const build = composeBuild({catalog, heroId: hero.id, lane, preparations});
     const choices = {
         heroId: hero.id,

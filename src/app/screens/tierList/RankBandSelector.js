@@ -1,11 +1,10 @@
-import {memo} from 'react';
 import {SegmentPicker} from 'app/components';
 import {useLocalization} from 'app/i18n';
 import {useActions, useRankBand} from 'app/store';
 import {RANK_BAND_ICONS} from 'app/theme';
 import {RANK_BANDS} from 'core/content';
 
-export const RankBandSelector = memo(function RankBandSelector() {
+export function RankBandSelector() {
     const {t} = useLocalization();
     const {updateSettings} = useActions();
     const segments = RANK_BANDS.map((rankBand) => ({
@@ -22,4 +21,4 @@ export const RankBandSelector = memo(function RankBandSelector() {
             onSelect={(rankBand) => updateSettings({rankBand})}
         />
     );
-});
+}

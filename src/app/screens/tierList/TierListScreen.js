@@ -1,4 +1,4 @@
-import {useMemo, useRef, useState} from 'react';
+import {useRef, useState} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 import {EmptyState, Glow, RoleFilter, Screen, ScreenHeader, Text} from 'app/components';
 import {useLocalization} from 'app/i18n';
@@ -24,7 +24,7 @@ export function TierListScreen({onOpenHero, onOpenAbout}) {
     const listRef = useRef(null);
     const [role, setRole] = useState(null);
     const [sort, setSort] = useState(DEFAULT_SORT);
-    const tierRows = useMemo(() => listTierRows({catalog, rankBand, role, sort}), [catalog, rankBand, role, sort]);
+    const tierRows = listTierRows({catalog, rankBand, role, sort});
     const barColumn = sort.column === 'tier' ? 'winRate' : sort.column;
     const getBarShare = createRateScale(tierRows, barColumn);
     const scrollToTop = () => listRef.current.scrollToOffset({offset: 0, animated: false});
@@ -69,7 +69,7 @@ export function TierListScreen({onOpenHero, onOpenAbout}) {
                 ListEmptyComponent={<EmptyState title={t('tierList.empty')} />}
                 initialNumToRender={10}
                 maxToRenderPerBatch={6}
-                windowSize={3}
+                windowSize={2}
             />
         </Screen>
     );
