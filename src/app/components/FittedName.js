@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import {Text} from './Text';
 
 /** A one-line name for a narrow box: past `maxLength` characters it drops to the micro size, then ellipsizes. */
-export function FittedName({name, variant = 'caption', maxLength = 9, color}) {
+export function FittedName({name, variant = 'caption', maxLength = 8, color}) {
     return (
         <Text
             variant={name.length > maxLength ? 'micro' : variant}

@@ -2,17 +2,18 @@ import {StyleSheet, View} from 'react-native';
 import {PausableStoreProvider} from 'app/store';
 
 /**
- * Fills its parent. While hidden it keeps its state and its native views, which `display: 'none'` would destroy, and
- * ignores store changes.
+ * Fills a parent that is as wide as the window. While hidden it lies outside the window and ignores store changes.
+ * That keeps its native views, which `display: 'none'` would destroy.
  */
 export function RetainedView({isHidden, children}) {
     return (
-        <View aria-hidden={isHidden} collapsable={false} style={[StyleSheet.absoluteFill, isHidden && styles.hidden]}>
+        <View aria-hidden={isHidden} style={[StyleSheet.absoluteFill, styles.view, isHidden && styles.hidden]}>
             <PausableStoreProvider isPaused={isHidden}>{children}</PausableStoreProvider>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    hidden: {opacity: 0, zIndex: -1, pointerEvents: 'none'},
+    view: {overflow: 'hidden', transform: [{translateX: '0%'}]},
+    hidden: {transform: [{translateX: '-100%'}]},
 });

@@ -19,7 +19,7 @@ export function SegmentPicker({segments, selectedValue, onSelect}) {
                         aria-checked={isSelected}
                         onPress={() => onSelect(value)}
                         style={[layout.tightRow, styles.segment, isSelected && styles.selected]}>
-                        <Icon name={icon} size={18} color={color} />
+                        <Icon name={icon} size={17} color={color} />
                         <View>
                             <Text variant="figure" color={color} maxFontSizeMultiplier={1.1}>
                                 {title}
@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
         borderRadius: radius.button,
         backgroundColor: colors.raised,
     },
-    segment: {flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget, borderRadius: radius.slot},
+    segment: {flex: 1, gap: 2, justifyContent: 'center', minHeight: sizes.touchTarget, borderRadius: radius.slot},
     selected: {backgroundColor: colors.accent},
     subtitle: {marginTop: -2},
 });

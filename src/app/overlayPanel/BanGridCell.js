@@ -24,7 +24,7 @@ export function BanGridCell({slot, width, iconSize, onOpenPicker}) {
                     </View>
                 )}
             </View>
-            <FittedName name={heroName ?? slotName} maxLength={8} color={hero ? 'text' : 'muted'} />
+            <FittedName name={heroName ?? slotName} color={hero ? 'text' : 'muted'} />
         </Touchable>
     );
 }

@@ -43,6 +43,11 @@ export function BuildView({router}) {
                 )}
                 <Loadout build={build} iconSize={40} style={styles.loadout} />
                 <FallbackNotice build={build} style={styles.notice} />
+                {!isLandscape && (
+                    <Text variant="overline" color="secondary" style={styles.buyOrder}>
+                        {t('build.buyOrder')}
+                    </Text>
+                )}
                 {build.items.map((item, itemIndex) => (
                     <BuildViewItem key={item.itemId} build={build} itemIndex={itemIndex} />
                 ))}
@@ -56,4 +61,5 @@ const styles = StyleSheet.create({
     hero: {padding: spacing.sm},
     loadout: {paddingLeft: spacing.sm, paddingVertical: spacing.xs, backgroundColor: colors.raised},
     notice: {margin: spacing.xs},
+    buyOrder: {paddingTop: spacing.md, paddingHorizontal: spacing.sm},
 });

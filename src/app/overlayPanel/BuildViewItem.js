@@ -20,7 +20,7 @@ export function BuildViewItem({build, itemIndex}) {
                     {getName('item', item.itemId)}
                 </Text>
             </View>
-            <BlessingChip build={build} item={item} />
+            <BlessingChip build={build} item={item} style={isLandscape && styles.landscapeBlessing} />
             {(isLandscape || item.counteredEnemyIds.length > 0) && <BuildItemBadge item={item} itemIndex={itemIndex} />}
         </View>
     );
@@ -32,4 +32,5 @@ const styles = StyleSheet.create({
     portrait: {alignItems: 'flex-start', paddingVertical: spacing.sm},
     title: {flexGrow: 1, gap: 6, maxWidth: '100%'},
     position: {width: 10},
+    landscapeBlessing: {alignSelf: 'center', flexShrink: 1},
 });

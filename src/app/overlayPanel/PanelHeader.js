@@ -10,7 +10,7 @@ export function PanelHeader({title, onBack, children}) {
         <View style={[layout.spreadRow, styles.header]}>
             <IconButton icon="arrow-left" label={t('common.back')} size={sizes.panelTouchTarget} onPress={onBack} />
             {title && (
-                <Text role="heading" variant="heading" numberOfLines={1} style={layout.fill}>
+                <Text role="heading" variant="heading" numberOfLines={2} style={layout.fill}>
                     {title}
                 </Text>
             )}

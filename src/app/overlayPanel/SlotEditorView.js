@@ -1,5 +1,5 @@
 import {ScrollView, View} from 'react-native';
-import {IconButton} from 'app/components';
+import {IconButton, Text} from 'app/components';
 import {useSlot} from 'app/hooks/useSlot';
 import {useLocalization} from 'app/i18n';
 import {useActions, useDraft} from 'app/store';
@@ -39,6 +39,9 @@ export function SlotEditorView({router, slot}) {
     const stepButtons = isAlly && (
         <View style={layout.spreadRow}>
             {renderStepButton('chevron-left', t('panel.previousSlot'), slotIndex - 1)}
+            <Text variant="caption" color="secondary">
+                {slotIndex + 1}/{TEAM_SIZE}
+            </Text>
             {renderStepButton('chevron-right', t('panel.nextSlot'), slotIndex + 1)}
         </View>
     );

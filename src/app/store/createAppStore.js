@@ -19,6 +19,8 @@ import {createToastActions} from './toastActions';
 export function createAppStore({services, bundledPack}) {
     const store = createStore(() => ({
         isLoaded: false,
+        /** True from a panel opening over another app until this app returns to the foreground. */
+        isAppHidden: false,
         catalog: null,
         draft: createEmptyDraft(),
         draftHistory: [],
@@ -42,7 +44,7 @@ export function createAppStore({services, bundledPack}) {
     const overlay = createOverlayActions({...dependencies, updateAccess: access.updateAccess});
 
     function handleForeground() {
-        store.setState({deviceLocale: services.device.getLocale()});
+        store.setState({isAppHidden: false, deviceLocale: services.device.getLocale()});
         overlay.resumeOverlay();
     }
 

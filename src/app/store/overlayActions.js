@@ -133,7 +133,10 @@ export function createOverlayActions({store, services, showToast, updateAccess})
     }
 
     function subscribeToOverlayEvents(updateSettings) {
-        overlay.subscribe('panelOpened', () => handlePanelChange(true));
+        overlay.subscribe('panelOpened', () => {
+            store.setState({isAppHidden: !appLifecycle.isInForeground()});
+            handlePanelChange(true);
+        });
         overlay.subscribe('panelClosed', () => {
             setOverlayState({panelCloseCount: getOverlayState().panelCloseCount + 1});
             handlePanelChange(false);

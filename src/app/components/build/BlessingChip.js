@@ -6,7 +6,7 @@ import {GameIcon} from '../GameIcon';
 import {Text} from '../Text';
 
 /** Shows the build's blessing when `item` is its boots. */
-export function BlessingChip({build, item}) {
+export function BlessingChip({build, item, style}) {
     const {t, getName} = useLocalization();
     const isBoots = useCatalog().itemsById.get(item.itemId).category === 'movement';
     if (!isBoots || build.blessingId === null) {
@@ -14,7 +14,7 @@ export function BlessingChip({build, item}) {
     }
 
     return (
-        <View style={[layout.tightRow, styles.chip]}>
+        <View style={[layout.tightRow, styles.chip, style]}>
             <GameIcon kind="item" iconKey={build.blessingId} size={16} />
             <Text variant="caption" style={layout.shrink}>
                 {t('build.blessing', {name: getName('item', build.blessingId)})}

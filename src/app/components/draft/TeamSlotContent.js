@@ -30,7 +30,7 @@ export function TeamSlotContent({hero, slotGroup, isMine, emptyLabel, isCompact 
                             <FittedName
                                 name={emptyLabel}
                                 variant={isMine ? 'label' : 'caption'}
-                                maxLength={8}
+
                                 color={isMine ? 'onAccent' : labelColor}
                             />
                         </View>

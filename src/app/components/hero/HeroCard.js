@@ -15,11 +15,11 @@ export function HeroCard({hero, plateColor, isCompact = false}) {
                     <GameIcon kind="hero" iconKey={hero.iconKey} size="100%" />
                 </View>
             </View>
-            <View style={[layout.center, !isCompact && styles.tallPlate]}>
+            <View style={[layout.center, styles.plate, !isCompact && styles.tallPlate]}>
                 <FittedName
                     name={getPackText(hero.names)}
                     variant={isCompact ? 'caption' : 'label'}
-                    maxLength={8}
+
                     color={plateColor === 'accent' ? 'onAccent' : 'text'}
                 />
             </View>
@@ -31,5 +31,6 @@ const styles = StyleSheet.create({
     card: {flex: 1, overflow: 'hidden', borderRadius: radius.slot},
     iconFrame: {flex: 1, overflow: 'hidden'},
     icon: {position: 'absolute', width: '116%', aspectRatio: 1},
+    plate: {paddingHorizontal: 1},
     tallPlate: {height: 20},
 });

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {BuildItemIcon, GameIcon, PreparedNote, Text} from 'app/components';
+import {BuildItemIcon, GameIcon, Icon, PreparedNote, Text} from 'app/components';
 import {useLocalization} from 'app/i18n';
 import {colors, layout, spacing} from 'app/theme';
 import {CounteredEnemies} from './CounteredEnemies';
@@ -25,11 +25,16 @@ export function PortraitBuildStrip({build}) {
         <View style={styles.strip}>
             {renderRow('emblem', build.emblemId, build.items.slice(0, 3))}
             {renderRow('spell', build.spellId, build.items.slice(3))}
-            <View style={[layout.tightRow, layout.wrap]}>
-                <Text variant="label">{getName('spell', build.spellId)}</Text>
-                {build.isPrepared && <PreparedNote />}
+            <View style={layout.spreadRow}>
+                <View style={layout.fill}>
+                    <View style={[layout.tightRow, layout.wrap]}>
+                        <Text variant="label">{getName('spell', build.spellId)}</Text>
+                        {build.isPrepared && <PreparedNote />}
+                    </View>
+                    <CounteredEnemies build={build} />
+                </View>
+                <Icon name="chevron-right" size={16} style={styles.arrow} />
             </View>
-            <CounteredEnemies build={build} />
         </View>
     );
 }
@@ -37,5 +42,6 @@ export function PortraitBuildStrip({build}) {
 const styles = StyleSheet.create({
     strip: {gap: spacing.xs, padding: spacing.sm},
     row: {gap: 2},
+    arrow: {marginRight: -spacing.sm},
     divider: {alignSelf: 'stretch', width: 1, marginVertical: -2, backgroundColor: colors.outline},
 });

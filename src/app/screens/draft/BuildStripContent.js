@@ -9,7 +9,7 @@ export function BuildStripContent({build}) {
     return (
         <>
             <View style={styles.names}>
-                <FittedName name={getHeroName(build.heroId)} variant="label" maxLength={8} />
+                <FittedName name={getHeroName(build.heroId)} variant="label" />
                 <FittedName name={getName('spell', build.spellId)} color={build.isPrepared ? 'accent' : 'secondary'} />
             </View>
             <View style={[layout.row, styles.icons]}>

@@ -28,7 +28,7 @@ export function TeamGapRow({gap, openLanes, hasDivider, onHeroAdded}) {
                 <View style={[layout.tightRow, styles.offer]}>
                     <GameIcon kind="hero" iconKey={hero.iconKey} size={32} />
                     <View style={layout.fill}>
-                        <FittedName name={getHeroName(hero.id)} variant="label" maxLength={8} />
+                        <FittedName name={getHeroName(hero.id)} variant="label" />
                     </View>
                     <Icon name="plus-circle-outline" size={18} />
                 </View>

@@ -30,7 +30,9 @@ export function AccessSummary({status, isRunning}) {
                     <IconLabel icon="record-circle" variant="overline" color="accent" label={t('overlay.running')} />
                 )}
             </View>
-            <RemainingTime status={status} />
+            <View style={styles.remainingTime}>
+                <RemainingTime status={status} />
+            </View>
             <View style={styles.segments}>
                 {Array.from({length: SEGMENT_COUNT}, (_, index) => (
                     <View key={index} style={[styles.segment, index < filledSegmentCount && styles.filledSegment]} />
@@ -45,6 +47,7 @@ export function AccessSummary({status, isRunning}) {
 
 const styles = StyleSheet.create({
     summary: {gap: spacing.xs, marginVertical: 6},
+    remainingTime: {minHeight: 48},
     segments: {flexDirection: 'row', gap: 2, marginBottom: spacing.xs},
     segment: {flex: 1, height: 6, borderRadius: 1, backgroundColor: colors.divider},
     filledSegment: {backgroundColor: colors.positive},

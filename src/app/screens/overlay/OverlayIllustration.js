@@ -18,7 +18,7 @@ export function OverlayIllustration({isLocked}) {
                 </View>
             ) : (
                 <View style={styles.taglineArea}>
-                    <Text variant="heading" allowFontScaling={false}>
+                    <Text variant="heading" allowFontScaling={false} style={styles.tagline}>
                         {t('overlay.tagline')}
                     </Text>
                 </View>
@@ -38,6 +38,7 @@ const styles = StyleSheet.create({
     image: {position: 'absolute', width: '100%', height: '100%'},
     lockedCover: {flex: 1, backgroundColor: addAlpha(colors.background, 0.7)},
     lock: {width: 52, height: 52, borderRadius: radius.pill, backgroundColor: colors.raised},
+    tagline: {maxWidth: 68},
     taglineArea: {
         flex: 1,
         justifyContent: 'flex-end',
