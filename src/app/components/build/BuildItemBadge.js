@@ -1,3 +1,4 @@
+import {StyleSheet} from 'react-native';
 import {useLocalization} from 'app/i18n';
 import {CORE_ITEM_COUNT} from 'core/build';
 import {Badge} from '../Badge';
@@ -17,5 +18,11 @@ export function BuildItemBadge({item, itemIndex}) {
         );
     }
 
-    return itemIndex < CORE_ITEM_COUNT ? <IconLabel icon="lock" label={t('build.core')} variant="overline" /> : null;
+    return itemIndex < CORE_ITEM_COUNT ? (
+        <IconLabel icon="lock" label={t('build.core')} variant="overline" style={styles.coreLabel} />
+    ) : null;
 }
+
+const styles = StyleSheet.create({
+    coreLabel: {flexShrink: 0},
+});
