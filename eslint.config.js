@@ -64,6 +64,11 @@ module.exports = [
     {
         files: ['src/app/**'],
         rules: {
+            // React Compiler silently skips a component that breaks one of these.
+            'react-hooks/immutability': 'error',
+            'react-hooks/refs': 'error',
+            'react-hooks/todo': 'error',
+            'react-hooks/unsupported-syntax': 'error',
             'no-restricted-syntax': [
                 'error',
                 ...LITERAL_TEXT_SELECTORS.map((selector) => ({

@@ -12,4 +12,4 @@ export {createCatalog} from './createCatalog';
 export {findPackErrors} from './findPackErrors';
 export {hasHeroTag} from './hasHeroTag';
 export {isRefreshDue} from './isRefreshDue';
-export {MAX_PACK_BYTES, parsePack} from './parsePack';
+export {parsePack} from './parsePack';

@@ -1,7 +1,7 @@
 import {findPackErrors} from './findPackErrors';
 
 /** AsyncStorage on Android reads about 2 MB a row. */
-export const MAX_PACK_BYTES = 1500000;
+const MAX_PACK_BYTES = 1500000;
 
 // A UTF-16 code unit takes one to three bytes in UTF-8, so most packs need no encoding pass.
 function exceedsSizeLimit(packJson) {
