@@ -29,7 +29,7 @@ module.exports = defineConfig({
             name: 'benchmark',
             testDir: 'benchmarks',
             testMatch: 'interactions.js',
-            timeout: 600000,
+            timeout: 300000,
             use: {viewport: {width: 1280, height: 840}},
         },
         {name: 'screenshots', testDir: 'scripts/screenshots', testMatch: 'capture*.js', use: {deviceScaleFactor: 2}},

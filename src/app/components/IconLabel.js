@@ -1,10 +1,11 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {layout} from 'app/theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
 
 /** One line of text after a small icon. */
-export function IconLabel({
+export const IconLabel = memo(function IconLabel({
     icon,
     label,
     color = 'secondary',
@@ -21,4 +22,4 @@ export function IconLabel({
             </Text>
         </View>
     );
-}
+});

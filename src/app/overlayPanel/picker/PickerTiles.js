@@ -1,34 +1,53 @@
-import {ScrollView, StyleSheet} from 'react-native';
-import {HeroCell} from 'app/components';
-import {layout} from 'app/theme';
+import {FlatList, ScrollView, StyleSheet, View} from 'react-native';
+import {RetainedView} from 'app/components';
+import {useDraftContext} from 'app/store';
+import {layout, spacing} from 'app/theme';
+import {indexSlotGroupsByHeroId} from 'core/draft';
+import {LIKELY_TILE_COUNT, listHeroesForKey, rankLikelyHeroes} from 'core/search';
 import {useIsLandscape} from '../orientation';
-import {CompactTile} from './CompactTile';
+import {PickerTile} from './PickerTile';
 
-const MAX_LARGE_TILE_COUNT = 12;
-
-export function PickerTiles({heroes, usedHeroes, onSelectHero}) {
+/** The heroes of `selectedKey`, or without one the likeliest heroes for `slot`. */
+export function PickerTiles({slot, selectedKey, onSelectHero}) {
+    const {catalog, draft, rankBand} = useDraftContext();
     const isLandscape = useIsLandscape();
-    const Tile = isLandscape && heroes.length > MAX_LARGE_TILE_COUNT ? CompactTile : HeroCell;
+    const likelyHeroes = rankLikelyHeroes({catalog, draft, rankBand, ...slot}).slice(0, LIKELY_TILE_COUNT);
+    const keyHeroes = selectedKey ? listHeroesForKey({catalog, key: selectedKey}) : [];
+    const usedHeroes = indexSlotGroupsByHeroId(draft);
+    const columnCount = isLandscape ? 6 : 3;
+    const gridStyle = isLandscape && styles.landscapeGrid;
 
     return (
-        <ScrollView contentContainerStyle={[layout.wrap, isLandscape && styles.landscapeGrid]}>
-            {heroes.map((hero) => (
-                <Tile
-                    key={hero.id}
-                    hero={hero}
-                    usedGroup={usedHeroes.get(hero.id)}
-                    iconSize={isLandscape ? 46 : 40}
-
-                    onSelect={onSelectHero}
-                    style={isLandscape ? styles.landscapeTile : styles.portraitTile}
+        <View style={layout.fill}>
+            <RetainedView isHidden={selectedKey !== null}>
+                <ScrollView contentContainerStyle={[layout.wrap, gridStyle]}>
+                    {likelyHeroes.map((hero) => (
+                        <PickerTile key={hero.id} hero={hero} tileCount={likelyHeroes.length} onSelect={onSelectHero} />
+                    ))}
+                </ScrollView>
+            </RetainedView>
+            {selectedKey && (
+                <FlatList
+                    key={`${selectedKey}/${columnCount}`}
+                    data={keyHeroes}
+                    numColumns={columnCount}
+                    renderItem={({item: hero}) => (
+                        <PickerTile
+                            hero={hero}
+                            tileCount={keyHeroes.length}
+                            usedGroup={usedHeroes.get(hero.id)}
+                            onSelect={onSelectHero}
+                        />
+                    )}
+                    initialNumToRender={LIKELY_TILE_COUNT / columnCount}
+                    windowSize={3}
+                    contentContainerStyle={gridStyle}
                 />
-            ))}
-        </ScrollView>
+            )}
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
-    landscapeGrid: {paddingHorizontal: 4},
-    landscapeTile: {width: '16.6%', paddingHorizontal: 1.5},
-    portraitTile: {width: '33.3%', height: 64},
+    landscapeGrid: {paddingHorizontal: spacing.xs},
 });
