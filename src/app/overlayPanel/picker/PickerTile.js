@@ -16,11 +16,12 @@ export function PickerTile({tileCount, ...tileProps}) {
     return tileCount > MAX_LARGE_TILE_COUNT ? (
         <CompactTile style={styles.landscape} {...tileProps} />
     ) : (
-        <HeroCell iconSize={46} style={styles.landscape} {...tileProps} />
+        <HeroCell iconSize={46} style={[styles.landscape, styles.large]} {...tileProps} />
     );
 }
 
 const styles = StyleSheet.create({
     landscape: {width: '16.6%', paddingHorizontal: 1.5},
+    large: {height: 70},
     portrait: {width: '33.3%', height: 64},
 });
