@@ -10,10 +10,11 @@ mkdir -p "$output_directory"
 
 npx react-native bundle --platform android --dev false --minify false --entry-file index.js \
     --bundle-output "$bundle_path" --assets-dest "$output_directory" \
-    --sourcemap-output "$bundle_path.map" --sourcemap-sources-root "$PWD"
+    --sourcemap-output "$bundle_path.map"
 
 node - "$bundle_path.map" <<'SCRIPT'
-const {sources} = JSON.parse(require('node:fs').readFileSync(process.argv[2]));
+const sourceMap = JSON.parse(require('node:fs').readFileSync(process.argv[2]));
+const sources = sourceMap.sources.map((source) => require('node:path').relative('.', source));
 const unexpectedSources = sources.filter((source) => /^(dev|test|node_modules\/react-native-web)\//.test(source));
 if (!sources.includes('index.js')) {
     throw new Error('check release bundle: the source map does not list index.js');
