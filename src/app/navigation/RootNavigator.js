@@ -26,7 +26,8 @@ export function RootNavigator() {
         <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{enabled: false}}>
             <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{headerShown: false, animation}}>
                 <Stack.Screen name="Tabs" component={TabsRoute} />
-                <Stack.Group screenOptions={{contentStyle: {paddingBottom: insets.bottom}}}>
+                <Stack.Group
+                    screenOptions={{contentStyle: {paddingBottom: insets.bottom, backgroundColor: colors.background}}}>
                     <Stack.Screen name="PreparationEditor" component={PreparationEditorRoute} />
                     {Object.entries(STACK_RENDERERS).map(([name, renderRoute]) => (
                         <Stack.Screen key={name} name={name} options={OPTIONS_BY_ROUTE_NAME[name]}>
