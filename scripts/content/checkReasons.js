@@ -1,17 +1,10 @@
 import {ContentError} from './ContentError';
+import {checkUniqueKeys} from './readTable';
 
 function checkArchetypeOverlap(itemReasons) {
-    const locationsByKey = new Map();
+    const archetypeRows = itemReasons.flatMap((row) => row.archetypes.map((archetype) => ({...row, archetype})));
 
-    itemReasons.forEach(({itemId, archetypes, location}) => {
-        archetypes.forEach((archetype) => {
-            const key = `${itemId}/${archetype}`;
-            if (locationsByKey.has(key)) {
-                throw new ContentError(location, `"${key}" is already defined in ${locationsByKey.get(key)}`);
-            }
-            locationsByKey.set(key, location);
-        });
-    });
+    checkUniqueKeys(archetypeRows, ['item_id', 'archetype']);
 }
 
 function checkSignatureReasons({builds, signatureReasons}) {

@@ -1,3 +1,4 @@
+import {sortByKey} from 'core/sortByKey';
 import {checkBuilds} from './checkBuilds';
 import {checkCounterOutcomes} from './checkCounterOutcomes';
 import {checkHeroes} from './checkHeroes';
@@ -7,20 +8,15 @@ import {compileBaseBuilds, compileCounterRules} from './compileBuilds';
 import {compileHeroMeta} from './compileHeroMeta';
 import {compileTierRows} from './compileTierRows';
 
-// Compares code units, so the order is the same in every locale.
-function sortRows(rows, getKey) {
-    return [...rows].sort((first, second) => (getKey(first) < getKey(second) ? -1 : 1));
-}
-
 /** Sorts the tables whose order has no meaning, so sorting one in a spreadsheet leaves the pack unchanged. */
 function sortTables(tables) {
     return {
         ...tables,
-        heroes: sortRows(tables.heroes, (hero) => hero.id),
-        items: sortRows(tables.items, (item) => item.id),
-        archetypes: sortRows(tables.archetypes, (archetype) => archetype.id),
-        builds: sortRows(tables.builds, (build) => `${build.heroId}/${build.lane}`),
-        rates: sortRows(tables.rates, (rate) => `${rate.heroId}/${rate.rankBand}`),
+        heroes: sortByKey(tables.heroes, (hero) => hero.id),
+        items: sortByKey(tables.items, (item) => item.id),
+        archetypes: sortByKey(tables.archetypes, (archetype) => archetype.id),
+        builds: sortByKey(tables.builds, (build) => `${build.heroId}/${build.lane}`),
+        rates: sortByKey(tables.rates, (rate) => `${rate.heroId}/${rate.rankBand}`),
     };
 }
 

@@ -81,7 +81,8 @@ function parseRow(record, headerNames, columns) {
     return {...Object.fromEntries(fields), location: record.location};
 }
 
-function checkUniqueKeys(rows, keyColumns) {
+/** Throws a ContentError at the first row whose values in `keyColumns` repeat an earlier row's. */
+export function checkUniqueKeys(rows, keyColumns) {
     const locationsByKey = new Map();
 
     rows.forEach((row) => {

@@ -1,3 +1,4 @@
+import {sortByKey} from 'core/sortByKey';
 import {RANK_BANDS} from './constants';
 
 /** @import {BaseBuild, ContentPack, Emblem, Hero, HeroMeta, Item, RankBand, Spell, TierRow} from './generated/apiTypes' */
@@ -22,14 +23,6 @@ function indexBy(records, keyField) {
 
 function createEmptyListsByHeroId(pack) {
     return new Map(pack.heroes.map((hero) => [hero.id, []]));
-}
-
-// Compares code units: on Hermes, each localeCompare call crosses into Java.
-function sortHeroesByName(heroes) {
-    return heroes
-        .map((hero) => ({hero, sortKey: hero.names.en.toLowerCase()}))
-        .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
-        .map(({hero}) => hero);
 }
 
 function indexBuilds(pack) {
@@ -64,7 +57,7 @@ function indexTierRows(pack) {
 export function createCatalog(pack) {
     return {
         pack,
-        heroes: sortHeroesByName(pack.heroes),
+        heroes: sortByKey(pack.heroes, (hero) => hero.names.en.toLowerCase()),
         heroesById: indexBy(pack.heroes, 'id'),
         itemsById: indexBy(pack.items, 'id'),
         emblemsById: indexBy(pack.emblems, 'id'),

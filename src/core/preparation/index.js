@@ -1,3 +1,5 @@
+import {sortByKey} from 'core/sortByKey';
+
 /** @import {Catalog, Lane} from 'core/content' */
 
 /**
@@ -48,9 +50,9 @@ export function isPreparationUsable(catalog, {heroId, emblemId, spellId}) {
  * @returns {Preparation[]}
  */
 export function listUsablePreparations(catalog, preparations) {
-    return preparations
-        .filter((preparation) => isPreparationUsable(catalog, preparation))
-        .sort((first, second) => (getPreparationKey(first) < getPreparationKey(second) ? -1 : 1));
+    const usablePreparations = preparations.filter((preparation) => isPreparationUsable(catalog, preparation));
+
+    return sortByKey(usablePreparations, getPreparationKey);
 }
 
 /**
