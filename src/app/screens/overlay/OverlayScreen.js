@@ -17,13 +17,18 @@ export function OverlayScreen({onOpenAbout}) {
     const {checkOverlay} = useActions();
     const status = useAccessStatus();
     const {runState, permission, isExplainerVisible} = useAppState((state) => state.overlay);
+    const isRunning = runState === 'running';
 
     useEffect(() => {
         checkOverlay();
-        const timer = setInterval(checkOverlay, COUNTDOWN_INTERVAL_MS);
+    }, [checkOverlay]);
+
+    useEffect(() => {
+        // A running overlay has its own check timer.
+        const timer = isRunning ? null : setInterval(checkOverlay, COUNTDOWN_INTERVAL_MS);
 
         return () => clearInterval(timer);
-    }, [checkOverlay]);
+    }, [checkOverlay, isRunning]);
 
     return (
         <Screen>
@@ -31,7 +36,7 @@ export function OverlayScreen({onOpenAbout}) {
             <ScreenHeader title={t('tabs.Overlay')} onOpenAbout={onOpenAbout} />
             <ScrollView contentContainerStyle={styles.content}>
                 <OverlayIllustration isLocked={status.type === 'locked'} />
-                <AccessSummary status={status} isRunning={runState === 'running'} />
+                <AccessSummary status={status} isRunning={isRunning} />
                 {runState === 'failed' && <Notice message={t('overlay.startFailed')} />}
                 {permission === 'unavailable' && <Notice message={t('overlay.unavailable')} />}
                 <OverlayButtons status={status} />
