@@ -19,10 +19,9 @@ export function MarkerTrack() {
     const moveMarker = (slotIndex) => setMySlot({slotIndex});
 
     return (
-        // A hidden screen reports a width of 0, which must not unmount the marker.
         <View
             role="radiogroup"
-            onLayout={(event) => setTrackWidth(event.nativeEvent.layout.width || trackWidth)}
+            onLayout={(event) => setTrackWidth(event.nativeEvent.layout.width)}
             style={slotRowStyles.row}>
             <View style={styles.line} />
             {TEAM_SLOT_INDEXES.map((slotIndex) => (
