@@ -10,7 +10,7 @@ let previousTap = null;
  * Returns true for the second half of a double tap whose first half put another control under the finger, such as the
  * next suggestion or a hero of the picker that just opened. A press from TalkBack has no position and always counts.
  */
-function isStrayTap(tap) {
+function isRetargetedDoubleTap(tap) {
     return (
         previousTap !== null &&
         tap.pageX > 0 &&
@@ -28,7 +28,7 @@ export function Touchable({role = 'button', onPress, disabled = false, isDimmed 
     function handlePress(event) {
         const {pageX, pageY} = event?.nativeEvent ?? {};
         const tap = {controlId, pageX, pageY, timeMs: performance.now()};
-        if (!isStrayTap(tap)) {
+        if (!isRetargetedDoubleTap(tap)) {
             previousTap = tap;
             onPress();
         }

@@ -43,12 +43,12 @@ function addNumbers(sum, value) {
 /**
  * Returns the five free heroes with the highest sum of the weighted terms that `getTerms(hero, tierRow)` lists.
  * `reasonTypes` names those terms, in the same order.
- * Keeps only the leaders while scanning, which is cheaper than sorting the roster.
+ * Keeps only the top five while scanning, which is cheaper than sorting the roster.
  */
 export function rankFreeHeroes({catalog, draft, rankBand, heroes, reasonTypes, getTerms}) {
     const usedHeroes = indexSlotGroupsByHeroId(draft);
     const tierRows = catalog.tierRowsByBand[rankBand];
-    const leaders = [];
+    const topCandidates = [];
     let qualifyingScore = 0;
 
     heroes.forEach((hero) => {
@@ -60,13 +60,13 @@ export function rankFreeHeroes({catalog, draft, rankBand, heroes, reasonTypes, g
         }
 
         const candidate = {heroId: hero.id, score, tierRow, terms};
-        const rankIndex = leaders.findLastIndex((leader) => ranksBefore(leader, candidate)) + 1;
-        leaders.splice(rankIndex, 0, candidate);
-        leaders.splice(SUGGESTION_COUNT);
-        qualifyingScore = leaders[SUGGESTION_COUNT - 1]?.score ?? 0;
+        const rankIndex = topCandidates.findLastIndex((other) => ranksBefore(other, candidate)) + 1;
+        topCandidates.splice(rankIndex, 0, candidate);
+        topCandidates.splice(SUGGESTION_COUNT);
+        qualifyingScore = topCandidates[SUGGESTION_COUNT - 1]?.score ?? 0;
     });
 
-    return leaders.map(({heroId, score, tierRow, terms}) => ({
+    return topCandidates.map(({heroId, score, tierRow, terms}) => ({
         heroId,
         score,
         tierRow,
