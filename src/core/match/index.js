@@ -1,0 +1,1 @@
+export {compareTeamDurations, summarizeHeroDurations} from './durations';
