@@ -17,6 +17,26 @@ const ITEMS = [
     {id: 'conceal', category: 'roam'},
 ];
 
+// Every item but a blessing has this recipe, so its combine price is 840.
+const ITEM_RECIPE = {price: 2000, componentIds: ['legion-sword', 'dagger']};
+const BLESSING_CATEGORIES = ['jungle', 'roam'];
+
+const ITEM_COMPONENTS = [
+    {id: 'dagger', price: 250, componentIds: []},
+    {id: 'legion-sword', price: 910, componentIds: ['dagger', 'dagger']},
+];
+
+const TALENTS = [
+    {id: 'swift', tier: 1},
+    {id: 'rupture', tier: 1},
+    {id: 'weapon-master', tier: 2},
+    {id: 'tenacity', tier: 2},
+    {id: 'quantum-charge', tier: 3},
+    {id: 'killing-spree', tier: 3},
+];
+
+export const BASE_TALENT_IDS = ['swift', 'weapon-master', 'quantum-charge'];
+
 export const BASE_ITEM_IDS = [
     'swift-boots',
     'corrosion-scythe',
@@ -33,7 +53,7 @@ export const HERO_OPTIONS = [
     {id: 'chou', lanes: ['exp', 'roam'], roles: ['fighter']},
     {id: 'terizla', lanes: ['exp'], roles: ['fighter'], tier: 'C'},
     {id: 'kagura', lanes: ['mid'], roles: ['mage'], damageType: 'magic', synergies: ['khufra']},
-    {id: 'valir', lanes: ['mid'], roles: ['mage'], damageType: 'magic', counters: ['khufra']},
+    {id: 'valir', lanes: ['mid'], roles: ['mage'], damageType: 'magic', counterPoints: {khufra: 2.1}},
     {id: 'ling', lanes: ['jungle'], roles: ['assassin'], winRate: 55},
     {id: 'fanny', lanes: ['jungle'], roles: ['assassin'], tier: 'A', banRate: 80},
     {id: 'estes', lanes: ['roam'], roles: ['support'], damageType: 'magic', tags: ['healer']},
@@ -46,7 +66,7 @@ export const HERO_OPTIONS = [
         tier: 'S',
         winRate: 52.34,
         tags: ['frontline'],
-        counters: ['fanny', 'layla'],
+        counterPoints: {fanny: 3.4, layla: 1.5},
         synergies: ['kagura'],
     },
 ];
@@ -61,6 +81,12 @@ function createNamedChoice(id) {
     return {id, names: createNames(id), summary: {en: `Summary of ${id}`, id: `Ringkasan ${id}`}};
 }
 
+function createItem(item) {
+    const recipe = BLESSING_CATEGORIES.includes(item.category) ? {} : ITEM_RECIPE;
+
+    return {names: createNames(item.id), tags: [], ...recipe, ...item};
+}
+
 function createHero({id, name, aliases = [], roles = ['marksman'], lanes = ['gold'], damageType = 'physical'}) {
     return {id, names: name ? {en: name, id: name} : createNames(id), aliases, roles, lanes, damageType, iconKey: id};
 }
@@ -71,10 +97,33 @@ function createBaseBuilds({id, lanes = ['gold'], itemIds = BASE_ITEM_IDS}) {
         lane,
         archetype: 'marksman',
         emblemId: 'marksman',
+        talentIds: BASE_TALENT_IDS,
         spellId: lane === 'jungle' ? 'retribution' : 'inspire',
+        secondSpellId: lane === 'jungle' ? undefined : 'flicker',
         blessingId: {jungle: 'ice-retribution', roam: 'conceal'}[lane],
         items: itemIds.map((itemId) => ({itemId, reason: {en: `Reason for ${itemId}`, id: `Alasan ${itemId}`}})),
     }));
+}
+
+/** `counters` alone gives each countered hero 2 points, and `counterPoints` alone lists its heroes as countered. */
+function createHeroMeta({
+    id,
+    tags = [],
+    counterPoints = {},
+    counters = Object.keys(counterPoints),
+    synergies = [],
+    winRatesByDuration = [50, 50, 50, 50, 50, 50],
+    patchChange,
+}) {
+    return {
+        heroId: id,
+        tags,
+        counters,
+        counterPoints: Object.fromEntries(counters.map((heroId) => [heroId, counterPoints[heroId] ?? 2])),
+        synergies,
+        winRatesByDuration,
+        patchChange,
+    };
 }
 
 function createTierRows({id, tier = 'B', tiersByBand = {}, winRate = 50, pickRate = 1, banRate = 1}) {
@@ -96,32 +145,60 @@ export function createCounterRule({enemyTag, itemId, ...overrides}) {
 
 const COUNTER_RULES = [
     createCounterRule({enemyTag: 'healer', itemId: 'sea-halberd', weight: 1}),
-    createCounterRule({enemyTag: 'crowdControl', itemId: 'tough-boots', replacesCategory: 'movement'}),
+    createCounterRule({
+        enemyTag: 'crowdControl',
+        itemId: 'tough-boots',
+        replacesCategory: 'movement',
+        isAdvisory: true,
+    }),
 ];
 
 /** Builds a valid pack. Each entry of `heroes` holds the options for that hero's rows in every array. */
 export function createPack({version = 1, heroes = HERO_OPTIONS, counterRules = COUNTER_RULES} = {}) {
-    return {
+    const pack = {
         version,
         publishedAt: '2027-01-05',
         statisticsDate: '2027-01-04',
         gamePatch: '1.2.3',
         jungleSpellId: 'retribution',
         defaultSpellId: 'flicker',
+        durationStartMinutes: [10, 12, 14, 16, 18, 20],
         heroes: heroes.map(createHero),
-        items: ITEMS.map((item) => ({names: createNames(item.id), tags: [], ...item})),
+        items: ITEMS.map(createItem),
+        itemComponents: ITEM_COMPONENTS.map((component) => ({...component, names: createNames(component.id)})),
         emblems: ['marksman', 'assassin'].map(createNamedChoice),
+        talents: TALENTS.map(({id, tier}) => ({...createNamedChoice(id), tier})),
         spells: ['flicker', 'inspire', 'purify', 'retribution'].map(createNamedChoice),
         baseBuilds: heroes.flatMap(createBaseBuilds),
-        counterRules: counterRules.map((rule) => ({...rule})),
-        heroMeta: heroes.map(({id, tags = [], counters = [], synergies = []}) => ({
-            heroId: id,
-            tags,
-            counters,
-            synergies,
-        })),
+        counterRules,
+        heroMeta: heroes.map(createHeroMeta),
         tierRows: heroes.flatMap(createTierRows),
     };
+
+    // A deep copy, so a test that mutates its pack affects no other.
+    return JSON.parse(JSON.stringify(pack));
+}
+
+const FIELDS_ADDED_AFTER_1_0_0 = [
+    'buyPosition',
+    'componentIds',
+    'counterPoints',
+    'durationStartMinutes',
+    'isAdvisory',
+    'itemComponents',
+    'patchChange',
+    'price',
+    'secondSpellId',
+    'talentIds',
+    'talents',
+    'winRatesByDuration',
+];
+
+/** Builds the pack of createPack with only the fields of schema 1.0.0. */
+export function createVersion1Pack(packOptions) {
+    const omitAddedField = (field, value) => (FIELDS_ADDED_AFTER_1_0_0.includes(field) ? undefined : value);
+
+    return JSON.parse(JSON.stringify(createPack(packOptions), omitAddedField));
 }
 
 export function createTestCatalog(packOptions) {

@@ -1,9 +1,10 @@
 openapi: 3.1.0
 info:
   title: Lanecall content API
-  version: 1.0.0
+  version: 1.1.0
   description: >-
-    Serves the content pack. Objects accept unknown fields, so an older app reads a newer pack.
+    Serves the content pack. A pack only gains optional fields, and objects accept unknown fields, so an older app
+    reads a newer pack. An enum never gains a value: an installed app would reject the whole pack.
     A pack is at most 1,500,000 bytes of JSON. Every path also answers HEAD; other methods get 405.
 paths:
   /content/pack:
@@ -112,6 +113,14 @@ components:
       type: number
       minimum: 0
       maximum: 100
+    Price:
+      type: integer
+      description: The total cost in gold, components included.
+      minimum: 1
+    ComponentIds:
+      type: array
+      description: The direct components, from `itemComponents`. An id is repeated when two are needed.
+      items: {$ref: '#/components/schemas/Id'}
     LocalizedText:
       type: object
       required: [en, id]
@@ -171,6 +180,17 @@ components:
           type: string
           description: Items with the same value do not stack.
           minLength: 1
+        price: {$ref: '#/components/schemas/Price'}
+        componentIds: {$ref: '#/components/schemas/ComponentIds'}
+    ItemComponent:
+      type: object
+      description: A basic or intermediate item, which no build holds.
+      required: [id, names, price, componentIds]
+      properties:
+        id: {$ref: '#/components/schemas/Id'}
+        names: {$ref: '#/components/schemas/LocalizedText'}
+        price: {$ref: '#/components/schemas/Price'}
+        componentIds: {$ref: '#/components/schemas/ComponentIds'}
     Emblem:
       type: object
       required: [id, names, summary]
@@ -184,6 +204,14 @@ components:
       properties:
         id: {$ref: '#/components/schemas/Id'}
         names: {$ref: '#/components/schemas/LocalizedText'}
+        summary: {$ref: '#/components/schemas/LocalizedText'}
+    Talent:
+      type: object
+      required: [id, names, tier, summary]
+      properties:
+        id: {$ref: '#/components/schemas/Id'}
+        names: {$ref: '#/components/schemas/LocalizedText'}
+        tier: {type: integer, minimum: 1, maximum: 3}
         summary: {$ref: '#/components/schemas/LocalizedText'}
     BuildItem:
       type: object
@@ -199,7 +227,14 @@ components:
         lane: {$ref: '#/components/schemas/Lane'}
         archetype: {$ref: '#/components/schemas/Id'}
         emblemId: {$ref: '#/components/schemas/Id'}
+        talentIds:
+          type: array
+          description: One talent per tier, in tier order.
+          minItems: 3
+          maxItems: 3
+          items: {$ref: '#/components/schemas/Id'}
         spellId: {$ref: '#/components/schemas/Id'}
+        secondSpellId: {$ref: '#/components/schemas/Id'}
         blessingId: {$ref: '#/components/schemas/Id'}
         items:
           type: array
@@ -220,6 +255,16 @@ components:
         replacesCategory: {$ref: '#/components/schemas/ItemCategory'}
         reason: {$ref: '#/components/schemas/LocalizedText'}
         weight: {type: number, minimum: 0, maximum: 1}
+        buyPosition:
+          type: integer
+          description: The item moves up to this position of the buy order, counted from 1.
+          minimum: 3
+          maximum: 6
+        isAdvisory:
+          type: boolean
+          description: >-
+            The rule never replaces an item. Its `replacesCategory` serves only app 1.0.0, which requires one, and is a
+            category that no replaceable slot holds.
     HeroMeta:
       type: object
       required: [heroId, tags, counters, synergies]
@@ -230,12 +275,25 @@ components:
           items: {$ref: '#/components/schemas/Id'}
         counters:
           type: array
-          description: The heroes that this hero beats.
+          description: The heroes that this hero counters.
           items: {$ref: '#/components/schemas/Id'}
+        counterPoints:
+          type: object
+          description: The points of win rate that this hero gains, net of both base win rates, by id in `counters`.
+          additionalProperties: {type: number, minimum: 0, maximum: 100}
         synergies:
           type: array
           description: Symmetric across the pack.
           items: {$ref: '#/components/schemas/Id'}
+        winRatesByDuration:
+          type: array
+          description: One win rate per entry of the pack's `durationStartMinutes`.
+          items: {$ref: '#/components/schemas/Percentage'}
+        patchChange:
+          type: string
+          description: >-
+            How the current patch changed the hero: `buffed`, `nerfed`, `adjusted` or `new`. An app ignores any other
+            value.
     TierRow:
       type: object
       required: [heroId, rankBand, tier, winRate, pickRate, banRate]
@@ -270,6 +328,10 @@ components:
         gamePatch: {type: string, minLength: 1}
         jungleSpellId: {$ref: '#/components/schemas/Id'}
         defaultSpellId: {$ref: '#/components/schemas/Id'}
+        durationStartMinutes:
+          type: array
+          description: The first minute of each range of match lengths, ascending. The last range has no end.
+          items: {type: integer, minimum: 0}
         heroes:
           type: array
           minItems: 1
@@ -278,10 +340,16 @@ components:
           type: array
           minItems: 1
           items: {$ref: '#/components/schemas/Item'}
+        itemComponents:
+          type: array
+          items: {$ref: '#/components/schemas/ItemComponent'}
         emblems:
           type: array
           minItems: 1
           items: {$ref: '#/components/schemas/Emblem'}
+        talents:
+          type: array
+          items: {$ref: '#/components/schemas/Talent'}
         spells:
           type: array
           minItems: 1

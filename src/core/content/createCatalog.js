@@ -1,7 +1,10 @@
 import {sortByKey} from 'core/sortByKey';
 import {RANK_BANDS} from './constants';
 
-/** @import {BaseBuild, ContentPack, Emblem, Hero, HeroMeta, Item, RankBand, Spell, TierRow} from './generated/apiTypes' */
+/**
+ * @import {BaseBuild, ContentPack, Emblem, Hero, HeroMeta, Item} from './generated/apiTypes'
+ * @import {ItemComponent, RankBand, Spell, Talent, TierRow} from './generated/apiTypes'
+ */
 
 /**
  * @typedef {object} Catalog
@@ -9,11 +12,13 @@ import {RANK_BANDS} from './constants';
  * @property {Hero[]} heroes Sorted by name.
  * @property {Map<string, Hero>} heroesById
  * @property {Map<string, Item>} itemsById
+ * @property {Map<string, ItemComponent>} componentsById Empty when the pack has no recipes.
  * @property {Map<string, Emblem>} emblemsById
+ * @property {Map<string, Talent>} talentsById In pack order; empty when the pack has no talents.
  * @property {Map<string, Spell>} spellsById
  * @property {Map<string, HeroMeta>} metaByHeroId
  * @property {Map<string, BaseBuild[]>} buildsByHeroId
- * @property {Map<string, string[]>} counterIdsByHeroId For each hero, the heroes that beat it.
+ * @property {Map<string, string[]>} counterIdsByHeroId For each hero, the heroes that counter it.
  * @property {Record<RankBand, Map<string, TierRow>>} tierRowsByBand Each map is keyed by hero id.
  */
 
@@ -35,7 +40,7 @@ function indexBuilds(pack) {
 function indexCounters(pack) {
     const counterIdsByHeroId = createEmptyListsByHeroId(pack);
     pack.heroMeta.forEach((meta) => {
-        meta.counters.forEach((beatenHeroId) => counterIdsByHeroId.get(beatenHeroId).push(meta.heroId));
+        meta.counters.forEach((counteredHeroId) => counterIdsByHeroId.get(counteredHeroId).push(meta.heroId));
     });
 
     return counterIdsByHeroId;
@@ -60,7 +65,9 @@ export function createCatalog(pack) {
         heroes: sortByKey(pack.heroes, (hero) => hero.names.en.toLowerCase()),
         heroesById: indexBy(pack.heroes, 'id'),
         itemsById: indexBy(pack.items, 'id'),
+        componentsById: indexBy(pack.itemComponents ?? [], 'id'),
         emblemsById: indexBy(pack.emblems, 'id'),
+        talentsById: indexBy(pack.talents ?? [], 'id'),
         spellsById: indexBy(pack.spells, 'id'),
         metaByHeroId: indexBy(pack.heroMeta, 'heroId'),
         buildsByHeroId: indexBuilds(pack),

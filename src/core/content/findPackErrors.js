@@ -1,7 +1,7 @@
-import {RANK_BANDS} from './constants';
+import {RANK_BANDS, TALENT_TIERS} from './constants';
 import {validateContentPack} from './generated/packValidator';
 
-function collectIds(records) {
+function collectIds(records = []) {
     return new Set(records.map((record) => record.id));
 }
 
@@ -10,7 +10,9 @@ function findDuplicateErrors(pack) {
     const keyGettersByArray = {
         heroes: getId,
         items: getId,
+        itemComponents: getId,
         emblems: getId,
+        talents: getId,
         spells: getId,
         baseBuilds: (build) => `${build.heroId}/${build.lane}`,
         heroMeta: (meta) => meta.heroId,
@@ -20,7 +22,7 @@ function findDuplicateErrors(pack) {
 
     Object.entries(keyGettersByArray).forEach(([arrayName, getKey]) => {
         const seenKeys = new Set();
-        pack[arrayName].map(getKey).forEach((key) => {
+        pack[arrayName]?.map(getKey).forEach((key) => {
             if (seenKeys.has(key)) {
                 errors.push(`${arrayName}: duplicate entry "${key}"`);
             }
@@ -32,38 +34,38 @@ function findDuplicateErrors(pack) {
 }
 
 function findReferenceErrors(pack) {
+    const {baseBuilds, counterRules, heroMeta, itemComponents = [], items, tierRows} = pack;
     const heroIds = collectIds(pack.heroes);
-    const itemIds = collectIds(pack.items);
+    const itemIds = collectIds(items);
+    const componentIds = collectIds(itemComponents);
     const emblemIds = collectIds(pack.emblems);
+    const talentIds = collectIds(pack.talents);
     const spellIds = collectIds(pack.spells);
-    const errors = [];
 
-    function checkReference(field, id, knownIds) {
-        if (!knownIds.has(id)) {
-            errors.push(`${field}: unknown id "${id}"`);
-        }
-    }
+    // Each entry is a field, the ids that it may hold, and its values. An absent optional field gives undefined.
+    const references = [
+        ['jungleSpellId', spellIds, [pack.jungleSpellId]],
+        ['defaultSpellId', spellIds, [pack.defaultSpellId]],
+        ['items.componentIds', componentIds, items.flatMap((item) => item.componentIds)],
+        ['itemComponents.componentIds', componentIds, itemComponents.flatMap((component) => component.componentIds)],
+        ['baseBuilds.heroId', heroIds, baseBuilds.map((build) => build.heroId)],
+        ['baseBuilds.emblemId', emblemIds, baseBuilds.map((build) => build.emblemId)],
+        ['baseBuilds.talentIds', talentIds, baseBuilds.flatMap((build) => build.talentIds)],
+        ['baseBuilds.spellId', spellIds, baseBuilds.map((build) => build.spellId)],
+        ['baseBuilds.secondSpellId', spellIds, baseBuilds.map((build) => build.secondSpellId)],
+        ['baseBuilds.blessingId', itemIds, baseBuilds.map((build) => build.blessingId)],
+        ['baseBuilds.items.itemId', itemIds, baseBuilds.flatMap((build) => build.items).map((item) => item.itemId)],
+        ['counterRules.itemId', itemIds, counterRules.map((rule) => rule.itemId)],
+        ['heroMeta.heroId', heroIds, heroMeta.map((meta) => meta.heroId)],
+        ['heroMeta.counters', heroIds, heroMeta.flatMap((meta) => meta.counters)],
+        ['heroMeta.counterPoints', heroIds, heroMeta.flatMap((meta) => Object.keys(meta.counterPoints ?? {}))],
+        ['heroMeta.synergies', heroIds, heroMeta.flatMap((meta) => meta.synergies)],
+        ['tierRows.heroId', heroIds, tierRows.map((tierRow) => tierRow.heroId)],
+    ];
 
-    checkReference('jungleSpellId', pack.jungleSpellId, spellIds);
-    checkReference('defaultSpellId', pack.defaultSpellId, spellIds);
-    pack.baseBuilds.forEach((build) => {
-        checkReference('baseBuilds.heroId', build.heroId, heroIds);
-        checkReference('baseBuilds.emblemId', build.emblemId, emblemIds);
-        checkReference('baseBuilds.spellId', build.spellId, spellIds);
-        build.items.forEach(({itemId}) => checkReference('baseBuilds.items.itemId', itemId, itemIds));
-        if (build.blessingId !== undefined) {
-            checkReference('baseBuilds.blessingId', build.blessingId, itemIds);
-        }
-    });
-    pack.counterRules.forEach((rule) => checkReference('counterRules.itemId', rule.itemId, itemIds));
-    pack.heroMeta.forEach((meta) => {
-        checkReference('heroMeta.heroId', meta.heroId, heroIds);
-        meta.counters.forEach((heroId) => checkReference('heroMeta.counters', heroId, heroIds));
-        meta.synergies.forEach((heroId) => checkReference('heroMeta.synergies', heroId, heroIds));
-    });
-    pack.tierRows.forEach((tierRow) => checkReference('tierRows.heroId', tierRow.heroId, heroIds));
-
-    return errors;
+    return references.flatMap(([field, knownIds, ids]) =>
+        ids.filter((id) => id !== undefined && !knownIds.has(id)).map((id) => `${field}: unknown id "${id}"`),
+    );
 }
 
 function findCoverageErrors(pack) {
@@ -87,16 +89,40 @@ function findCoverageErrors(pack) {
     return errors;
 }
 
+function findTalentTierErrors({talents = [], baseBuilds}) {
+    const tiersByTalentId = new Map(talents.map((talent) => [talent.id, talent.tier]));
+    const isMisplaced = (talentId, index) =>
+        tiersByTalentId.has(talentId) && tiersByTalentId.get(talentId) !== TALENT_TIERS[index];
+
+    return baseBuilds
+        .filter((build) => build.talentIds?.some(isMisplaced))
+        .map((build) => `baseBuilds.talentIds: "${build.heroId}/${build.lane}" is not in tier order`);
+}
+
+function findDurationErrors({durationStartMinutes = [], heroMeta}) {
+    const rangeCount = durationStartMinutes.length;
+
+    return heroMeta
+        .filter((meta) => meta.winRatesByDuration && meta.winRatesByDuration.length !== rangeCount)
+        .map((meta) => `heroMeta.winRatesByDuration: hero "${meta.heroId}" does not have ${rangeCount} rates`);
+}
+
 /**
- * Checks a parsed pack: schema, unique ids, references, and the rows that every hero needs.
+ * Checks a parsed pack: schema, unique ids, references, the rows that every hero needs, and fields that must agree.
  *
  * @param {unknown} pack
- * @returns {string[]} One message a fault; empty for a valid pack.
+ * @returns {string[]} One message per fault; empty for a valid pack.
  */
 export function findPackErrors(pack) {
     if (!validateContentPack(pack)) {
         return validateContentPack.errors.map((error) => `pack${error.instancePath}: ${error.message}`);
     }
 
-    return [...findDuplicateErrors(pack), ...findReferenceErrors(pack), ...findCoverageErrors(pack)];
+    return [
+        ...findDuplicateErrors(pack),
+        ...findReferenceErrors(pack),
+        ...findCoverageErrors(pack),
+        ...findTalentTierErrors(pack),
+        ...findDurationErrors(pack),
+    ];
 }
