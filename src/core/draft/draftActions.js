@@ -2,23 +2,23 @@ import {
     createEmptyDraft,
     findEmptySlot,
     indexSlotGroupsByHeroId,
+    listHeroIds,
     SLOT_GROUPS,
-    TEAM_SLOT_INDEXES,
     updateSlot,
 } from './draftState';
-import {inferFirstPickGroup} from './entryOrder';
-import {assignAutomaticLane, listConflictingSlotIndexes} from './lanes';
+import {findPickPlacement} from './findPickPlacement';
+import {assignAutomaticLane, assignManualLane, getMyLane, listSameLaneIndexes} from './lanes';
 
-/** @import {Catalog, Lane} from 'core/content' */
-/** @import {DraftState, Slot} from './draftState' */
+/** @import {Lane} from 'core/content' */
+/** @import {DraftContext, DraftState, Slot, TeamGroup} from './draftState' */
 
-/** @typedef {{catalog: Catalog, draft: DraftState}} DraftContext */
+function isFreeHero(catalog, draft, heroId) {
+    return catalog.heroesById.has(heroId) && !indexSlotGroupsByHeroId(draft).has(heroId);
+}
 
-/** Sets an ally slot to `heroId` or null, then assigns the automatic lanes that the change affects. */
+/** Sets an ally slot to `heroId` or null, then reassigns its lane and those in conflict with it, where automatic. */
 function updateAlly(catalog, draft, slotIndex, heroId) {
-    const conflictingIndexes = draft.allies[slotIndex] === null ? [] : listConflictingSlotIndexes(draft);
-
-    return [slotIndex, ...conflictingIndexes]
+    return [slotIndex, ...listSameLaneIndexes(draft, slotIndex)]
         .filter((index) => !draft.laneManual[index])
         .reduce(
             (updatedDraft, index) => assignAutomaticLane(catalog, updatedDraft, index),
@@ -26,36 +26,36 @@ function updateAlly(catalog, draft, slotIndex, heroId) {
         );
 }
 
+/** Sets any slot to `heroId` or null. */
+function updateHero({catalog, draft, slotGroup, slotIndex, heroId}) {
+    if (slotGroup === 'allies') {
+        return updateAlly(catalog, draft, slotIndex, heroId);
+    }
+
+    return setLaneOpponent({draft: updateSlot(draft, slotGroup, slotIndex, heroId), heroId: draft.laneOpponentId});
+}
+
 /**
- * Puts a hero in a slot. Returns `draft` itself when the hero is unknown or already used.
+ * Puts a hero in a slot. Returns `draft` itself when the hero is unknown, picked or banned.
  *
  * @param {DraftContext & Slot & {heroId: string}} options
  * @returns {DraftState}
  */
 export function setHero({catalog, draft, slotGroup, slotIndex, heroId}) {
-    if (!catalog.heroesById.has(heroId) || indexSlotGroupsByHeroId(draft).has(heroId)) {
-        return draft;
-    }
-    const updatedDraft =
-        slotGroup === 'allies'
-            ? updateAlly(catalog, draft, slotIndex, heroId)
-            : updateSlot(draft, slotGroup, slotIndex, heroId);
-
-    return {...updatedDraft, firstPickGroup: inferFirstPickGroup(draft, {slotGroup, slotIndex})};
+    return isFreeHero(catalog, draft, heroId) ? updateHero({catalog, draft, slotGroup, slotIndex, heroId}) : draft;
 }
 
 /**
- * Empties a slot. An ally slot also loses its lane.
+ * Empties a slot. An ally slot also loses its lane, unless that is my lane.
  *
  * @param {DraftContext & Slot} options
  * @returns {DraftState}
  */
 export function clearSlot({catalog, draft, slotGroup, slotIndex}) {
-    if (slotGroup !== 'allies') {
-        return updateSlot(draft, slotGroup, slotIndex, null);
-    }
+    const isTeammateSlot = slotGroup === 'allies' && slotIndex !== draft.myIndex;
+    const updatedDraft = isTeammateSlot ? updateSlot(draft, 'laneManual', slotIndex, false) : draft;
 
-    return updateAlly(catalog, updateSlot(draft, 'laneManual', slotIndex, false), slotIndex, null);
+    return updateHero({catalog, draft: updatedDraft, slotGroup, slotIndex, heroId: null});
 }
 
 /**
@@ -65,43 +65,52 @@ export function clearSlot({catalog, draft, slotGroup, slotIndex}) {
  * @returns {DraftState}
  */
 export function setLane({catalog, draft, slotIndex, lane}) {
-    const updatedDraft = updateSlot(draft, 'laneManual', slotIndex, lane !== null);
-
     return lane === null
-        ? assignAutomaticLane(catalog, updatedDraft, slotIndex)
-        : updateSlot(updatedDraft, 'allyLanes', slotIndex, lane);
-}
-
-function findPickSlotIndex(draft, lane) {
-    const isEmpty = (index) => draft.allies[index] === null;
-    if (lane === null) {
-        return TEAM_SLOT_INDEXES.find(isEmpty);
-    }
-
-    return (
-        [draft.myIndex, ...TEAM_SLOT_INDEXES].find((index) => isEmpty(index) && draft.allyLanes[index] === lane) ??
-        TEAM_SLOT_INDEXES.find((index) => isEmpty(index) && draft.allyLanes[index] === null) ??
-        TEAM_SLOT_INDEXES.find(isEmpty)
-    );
+        ? assignAutomaticLane(catalog, updateSlot(draft, 'laneManual', slotIndex, false), slotIndex)
+        : assignManualLane(draft, slotIndex, lane);
 }
 
 /**
- * Puts a hero in the next empty ally slot. With a `lane`, prefers the slot that has it, then a slot without a lane,
- * which receives it. Another manual lane is never overwritten.
+ * Moves the "my hero" marker. My lane moves with it when the new slot has no manual lane, and is empty or has a hero
+ * that plays that lane; the previous slot then becomes automatic.
  *
- * @param {DraftContext & {heroId: string, lane?: Lane | null}} options
+ * @param {DraftContext & {slotIndex: number}} options
  * @returns {DraftState}
  */
-export function addPick({catalog, draft, heroId, lane = null}) {
-    const slotIndex = findPickSlotIndex(draft, lane);
-    if (slotIndex === undefined) {
-        return draft;
+export function moveMarker({catalog, draft, slotIndex}) {
+    const movedDraft = {...draft, myIndex: slotIndex};
+    const myLane = getMyLane(draft);
+    const hero = catalog.heroesById.get(draft.allies[slotIndex]);
+    const acceptsMyLane = !draft.laneManual[slotIndex] && (!hero || hero.lanes.includes(myLane));
+    if (myLane === null || !acceptsMyLane) {
+        return movedDraft;
     }
 
-    const updatedDraft = setHero({catalog, draft, slotGroup: 'allies', slotIndex, heroId});
-    const receivesLane = updatedDraft !== draft && lane !== null && !draft.laneManual[slotIndex];
+    return setLane({
+        catalog,
+        draft: assignManualLane(movedDraft, slotIndex, myLane),
+        slotIndex: draft.myIndex,
+        lane: null,
+    });
+}
 
-    return receivesLane ? setLane({catalog, draft: updatedDraft, slotIndex, lane}) : updatedDraft;
+/**
+ * Puts a suggested hero where `findPickPlacement` decides. A lane that differs from the automatic one becomes manual.
+ *
+ * @param {DraftContext & {heroId: string, lane?: Lane | null, myHeroes?: Map<string, Lane[]>}} options
+ * @returns {DraftState}
+ */
+export function addPick({catalog, draft, heroId, lane, myHeroes}) {
+    const placement = findPickPlacement({catalog, draft, heroId, lane, myHeroes});
+    if (placement === null || !isFreeHero(catalog, draft, heroId)) {
+        return draft;
+    }
+    const {slotIndex} = placement;
+    const updatedDraft = updateAlly(catalog, draft, slotIndex, heroId);
+
+    return updatedDraft.allyLanes[slotIndex] === placement.lane
+        ? updatedDraft
+        : assignManualLane(updatedDraft, slotIndex, placement.lane);
 }
 
 /**
@@ -117,13 +126,39 @@ export function addBan({catalog, draft, heroId}) {
 }
 
 /**
- * Clears every hero and lane, and keeps `myIndex`.
+ * Records the player's choice of lane opponent. A `heroId` that is not an enemy leaves the draft without one.
  *
- * @param {{draft: DraftState}} options
+ * @param {{draft: DraftState, heroId?: string | null}} options
  * @returns {DraftState}
  */
-export function resetDraft({draft}) {
-    return {...createEmptyDraft(), myIndex: draft.myIndex};
+export function setLaneOpponent({draft, heroId}) {
+    return {...draft, laneOpponentId: listHeroIds(draft, 'enemies').includes(heroId) ? heroId : undefined};
+}
+
+/**
+ * Returns the empty draft of the next match. My position and lane stay unless others are given.
+ *
+ * @param {{draft: DraftState, myIndex?: number, myLane?: Lane | null, firstPickGroup?: TeamGroup | null}} options
+ * @returns {DraftState}
+ */
+export function resetDraft({draft, myIndex = draft.myIndex, myLane = getMyLane(draft), firstPickGroup = null}) {
+    const emptyDraft = {...createEmptyDraft(), myIndex, firstPickGroup};
+
+    return myLane === null ? emptyDraft : assignManualLane(emptyDraft, myIndex, myLane);
+}
+
+/**
+ * Returns `previousDraft`, an earlier draft of the same match, with the first-pick team and the lane opponent that
+ * the player has stated since.
+ *
+ * @param {{draft: DraftState, previousDraft: DraftState}} options
+ * @returns {DraftState}
+ */
+export function revertDraft({draft, previousDraft}) {
+    return setLaneOpponent({
+        draft: {...previousDraft, firstPickGroup: draft.firstPickGroup},
+        heroId: draft.laneOpponentId ?? previousDraft.laneOpponentId,
+    });
 }
 
 /**

@@ -1,4 +1,5 @@
-/** @typedef {'allies' | 'enemies' | 'bans'} SlotGroup */
+/** @typedef {'allies' | 'enemies'} TeamGroup */
+/** @typedef {TeamGroup | 'bans'} SlotGroup */
 /** @typedef {{slotGroup: SlotGroup, slotIndex: number}} Slot */
 
 /**
@@ -9,10 +10,14 @@
  * @property {(string | null)[]} enemies
  * @property {(string | null)[]} bans
  * @property {number} myIndex
- * @property {'allies' | 'enemies' | null} firstPickGroup The team that picks first, inferred from the entry order.
+ * @property {TeamGroup | null} firstPickGroup The team that picks first, as the player stated it; null when unknown.
+ * @property {boolean} [areBansEnded] True once the player has ended the bans with ban slots still empty.
+ * @property {string} [laneOpponentId] The enemy that the player chose as the lane opponent.
  */
 
-/** Slots a team. */
+/** @typedef {{catalog: import('core/content').Catalog, draft: DraftState}} DraftContext */
+
+/** Slots per team. */
 export const TEAM_SIZE = 5;
 
 /** The slot indexes of one team. */
@@ -84,6 +89,46 @@ export function findEmptySlot(draft, slotGroup) {
  */
 export function isDraftEmpty(draft) {
     return indexSlotGroupsByHeroId(draft).size === 0 && draft.allyLanes.every((lane) => lane === null);
+}
+
+/**
+ * Returns the number of heroes that both teams have picked.
+ *
+ * @param {DraftState} draft
+ * @returns {number}
+ */
+export function countPicks(draft) {
+    return listHeroIds(draft, 'allies').length + listHeroIds(draft, 'enemies').length;
+}
+
+/**
+ * Returns true when both teams are full.
+ *
+ * @param {DraftState} draft
+ * @returns {boolean}
+ */
+export function arePicksComplete(draft) {
+    return countPicks(draft) === 2 * TEAM_SIZE;
+}
+
+/**
+ * Returns true until the bans are full, the player ends them, or a pick is entered.
+ *
+ * @param {DraftState} draft
+ * @returns {boolean}
+ */
+export function isBanPhase(draft) {
+    return draft.bans.includes(null) && !draft.areBansEnded && countPicks(draft) === 0;
+}
+
+/**
+ * Returns the hero in the player's slot, or null while that slot is empty.
+ *
+ * @param {DraftState} draft
+ * @returns {string | null}
+ */
+export function getMyHeroId(draft) {
+    return draft.allies[draft.myIndex];
 }
 
 /**

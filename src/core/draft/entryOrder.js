@@ -1,8 +1,6 @@
-import {findEmptySlot, isMySlot, listHeroIds} from './draftState';
+import {findEmptySlot, isMySlot} from './draftState';
 
 /** @import {DraftState, Slot} from './draftState' */
-
-const TEAM_GROUPS = ['allies', 'enemies'];
 
 /** The slot indexes that each turn fills. Teams alternate, which gives the order 1-2-2-2-2-1. */
 const SLOT_INDEXES_BY_TURN = [[0], [0, 1], [1, 2], [2, 3], [3, 4], [4]];
@@ -17,25 +15,6 @@ function findNextPickSlot(draft, firstPickGroup) {
     );
 
     return pickOrder.find(({slotGroup, slotIndex}) => draft[slotGroup][slotIndex] === null) ?? null;
-}
-
-/** Returns the first-pick team implied by entering a hero in `slot` of `draft`. */
-export function inferFirstPickGroup(draft, slot) {
-    if (slot.slotGroup === 'bans' || draft[slot.slotGroup][slot.slotIndex] !== null) {
-        return draft.firstPickGroup;
-    }
-
-    // Players enter their own hero early to see its build, so it counts only as the opening pick after the bans.
-    if (isMySlot(draft, slot)) {
-        const isOpeningPick = slot.slotIndex === 0 && listHeroIds(draft, 'bans').length > 0;
-
-        return draft.firstPickGroup ?? (isOpeningPick ? 'allies' : null);
-    }
-
-    // A pick that only one of the two orders expects corrects an earlier inference.
-    const consistentGroups = TEAM_GROUPS.filter((group) => findNextPickSlot(draft, group).slotGroup === slot.slotGroup);
-
-    return consistentGroups.length === 1 ? consistentGroups[0] : (draft.firstPickGroup ?? slot.slotGroup);
 }
 
 /**
@@ -57,14 +36,4 @@ export function findNextEntrySlot(draft, filledSlot) {
     const nextSlot = findNextPickSlot(draft, draft.firstPickGroup);
 
     return nextSlot === null || isMySlot(draft, nextSlot) ? null : nextSlot;
-}
-
-/**
- * Returns true until the bans are full or a pick is entered.
- *
- * @param {DraftState} draft
- * @returns {boolean}
- */
-export function isBanPhase(draft) {
-    return draft.bans.includes(null) && TEAM_GROUPS.every((slotGroup) => listHeroIds(draft, slotGroup).length === 0);
 }

@@ -1,12 +1,29 @@
+/** @typedef {import('./draftState').DraftContext} DraftContext */
 /** @typedef {import('./draftState').DraftState} DraftState */
 /** @typedef {import('./draftState').Slot} Slot */
 /** @typedef {import('./draftState').SlotGroup} SlotGroup */
+/** @typedef {import('./draftState').TeamGroup} TeamGroup */
 
-export {addBan, addPick, clearSlot, removeUnknownHeroes, resetDraft, setHero, setLane} from './draftActions';
 export {
+    addBan,
+    addPick,
+    clearSlot,
+    moveMarker,
+    removeUnknownHeroes,
+    resetDraft,
+    revertDraft,
+    setHero,
+    setLane,
+    setLaneOpponent,
+} from './draftActions';
+export {
+    arePicksComplete,
+    countPicks,
     createEmptyDraft,
     findEmptySlot,
+    getMyHeroId,
     indexSlotGroupsByHeroId,
+    isBanPhase,
     isDraftEmpty,
     isMySlot,
     listHeroIds,
@@ -14,6 +31,16 @@ export {
     TEAM_SIZE,
     TEAM_SLOT_INDEXES,
 } from './draftState';
-export {findNextEntrySlot, isBanPhase} from './entryOrder';
+export {findNextEntrySlot} from './entryOrder';
+export {findPickPlacement, listPlayedLanes} from './findPickPlacement';
+export {inferEnemyLanes} from './inferEnemyLanes';
 export {applyLaneFix, findLaneFix} from './laneFix';
-export {findLaneConflicts, getDefaultPickLane, listConflictingAllyIds, listOpenLanes} from './lanes';
+export {
+    findLaneConflicts,
+    getDefaultPickLane,
+    getMyLane,
+    listConflictingAllyIds,
+    listLaneStatuses,
+    listOfferedLanes,
+    listOpenLanes,
+} from './lanes';

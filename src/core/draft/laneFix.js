@@ -22,7 +22,7 @@ function listSlotMoves(catalog, draft, slotIndex) {
         .map((lane) => ({slotIndex, lane}));
 }
 
-/** Lists every combination of at most one move a slot. Combinations that move earlier slots come first. */
+/** Lists every combination of at most one move per slot. Combinations that move earlier slots come first. */
 function listMoveCombinations(movesBySlot) {
     if (movesBySlot.length === 0) {
         return [[]];

@@ -1,4 +1,5 @@
 export {checkTeam} from './checkTeam';
 export {findMainEnemyThreat} from './findMainEnemyThreat';
+export {getPhysicalPercent} from './getPhysicalPercent';
 export {suggestBans} from './suggestBans';
 export {suggestPicks} from './suggestPicks';

@@ -1,17 +1,7 @@
-import {
-    addBan,
-    addPick,
-    clearSlot,
-    findLaneConflicts,
-    listOpenLanes,
-    removeUnknownHeroes,
-    resetDraft,
-    setHero,
-    setLane,
-} from 'core/draft';
-import {createDraft, createTestCatalog} from 'test/factories';
+import {addBan, clearSlot, findLaneConflicts, listOpenLanes, removeUnknownHeroes, setHero, setLane} from 'core/draft';
+import {createDraft, createTestCatalog, HERO_OPTIONS} from 'test/factories';
 
-const catalog = createTestCatalog();
+const catalog = createTestCatalog({heroes: [...HERO_OPTIONS, {id: 'aldous', lanes: ['exp']}]});
 
 function setAlly(draftOptions, slotIndex, heroId) {
     return setHero({catalog, draft: createDraft(draftOptions), slotGroup: 'allies', slotIndex, heroId});
@@ -22,7 +12,7 @@ function clearAlly(draftOptions, slotIndex) {
 }
 
 const MANUAL_GOLD_CHOU = {allies: ['chou'], allyLanes: ['gold'], laneManual: [true]};
-const EXP_CONFLICT = {allies: ['terizla', 'franco', 'chou'], allyLanes: ['exp', 'roam', 'exp']};
+const EXP_CONFLICT = {allies: ['chou', 'terizla', 'miya'], allyLanes: ['exp', 'exp', 'gold']};
 
 describe('setHero', () => {
     it('assigns the first listed lane that is not taken', () => {
@@ -51,22 +41,64 @@ describe('setHero', () => {
         expect(setAlly(MANUAL_GOLD_CHOU, 0, 'kagura').allyLanes[0]).toBe('gold');
     });
 
-    it('reassigns conflicting lanes when an ally is replaced', () => {
-        expect(setAlly(EXP_CONFLICT, 1, 'miya').allyLanes).toEqual(['exp', 'gold', 'roam', null, null]);
+    it('reassigns a lane that was in conflict with the replaced ally', () => {
+        expect(setAlly(EXP_CONFLICT, 1, 'aldous').allyLanes).toEqual(['roam', 'exp', 'gold', null, null]);
     });
 
-    it('ignores a hero that is already used', () => {
+    it('leaves a conflict that the replaced ally was not part of', () => {
+        expect(setAlly(EXP_CONFLICT, 2, 'layla').allyLanes).toEqual(['exp', 'exp', 'gold', null, null]);
+    });
+
+    it('leaves a manual lane that was in conflict with the replaced ally', () => {
+        expect(setAlly({...EXP_CONFLICT, laneManual: [true]}, 1, 'aldous').allyLanes[0]).toBe('exp');
+    });
+
+    it.each(['allies', 'enemies'])('does not infer the first-pick team from an entry in %s', (slotGroup) => {
+        const draft = createDraft({bans: ['fanny'], myIndex: 2});
+
+        expect(setHero({catalog, draft, slotGroup, slotIndex: 0, heroId: 'miya'}).firstPickGroup).toBeNull();
+    });
+
+    it('keeps the stated first-pick team when the other team is entered first', () => {
+        expect(setAlly({firstPickGroup: 'enemies', myIndex: 2}, 0, 'miya').firstPickGroup).toBe('enemies');
+    });
+
+    it('ignores an unknown hero', () => {
+        expect(setAlly({}, 0, 'dropped').allies[0]).toBeNull();
+    });
+
+    it('ignores a hero that is already in the draft', () => {
         expect(setAlly({bans: ['miya']}, 0, 'miya').allies[0]).toBeNull();
     });
 });
 
 describe('clearSlot', () => {
-    it('resets the lane', () => {
-        expect(clearAlly(MANUAL_GOLD_CHOU, 0)).toEqual(createDraft());
+    it('resets the manual lane of a teammate', () => {
+        expect(clearAlly({...MANUAL_GOLD_CHOU, myIndex: 1}, 0)).toEqual(createDraft({myIndex: 1}));
     });
 
-    it('reassigns conflicting lanes', () => {
-        expect(clearAlly(EXP_CONFLICT, 1).allyLanes).toEqual(['exp', null, 'roam', null, null]);
+    it('keeps the manual lane of my slot', () => {
+        expect(clearAlly(MANUAL_GOLD_CHOU, 0)).toEqual(createDraft({allyLanes: ['gold'], laneManual: [true]}));
+    });
+
+    it('resets the automatic lane of my slot', () => {
+        expect(clearAlly({allies: ['chou'], allyLanes: ['exp']}, 0)).toEqual(createDraft());
+    });
+
+    it('reassigns a lane that was in conflict with the cleared ally', () => {
+        expect(clearAlly({allies: ['chou', 'franco'], allyLanes: ['roam', 'roam']}, 1).allyLanes[0]).toBe('exp');
+    });
+
+    it('leaves a conflict that the cleared ally was not part of', () => {
+        expect(clearAlly(EXP_CONFLICT, 2).allyLanes).toEqual(['exp', 'exp', null, null, null]);
+    });
+
+    it('leaves the ally lanes when an enemy is cleared', () => {
+        const draft = createDraft({...MANUAL_GOLD_CHOU, myIndex: 1, enemies: ['miya']});
+
+        expect(clearSlot({catalog, draft, slotGroup: 'enemies', slotIndex: 0})).toEqual(
+            createDraft({...MANUAL_GOLD_CHOU, myIndex: 1}),
+        );
     });
 });
 
@@ -88,38 +120,8 @@ describe('setLane', () => {
     });
 });
 
-describe('addPick', () => {
-    const draft = createDraft({allyLanes: ['mid', null, 'roam'], laneManual: [true, false, true]});
-
-    it('fills the next empty slot without a lane filter', () => {
-        expect(addPick({catalog, draft, heroId: 'chou'}).allies[0]).toBe('chou');
-    });
-
-    it('prefers the empty slot that has the filtered lane', () => {
-        expect(addPick({catalog, draft, heroId: 'chou', lane: 'roam'}).allies[2]).toBe('chou');
-    });
-
-    it('falls back to the next slot without a lane', () => {
-        expect(addPick({catalog, draft, heroId: 'chou', lane: 'exp'}).allies[1]).toBe('chou');
-    });
-
-    it('gives the hero the filtered lane', () => {
-        expect(addPick({catalog, draft: createDraft(), heroId: 'chou', lane: 'roam'}).allyLanes[0]).toBe('roam');
-    });
-
-    it('ignores a pick for a full team', () => {
-        const fullDraft = createDraft({allies: ['miya', 'terizla', 'kagura', 'ling', 'franco']});
-
-        expect(addPick({catalog, draft: fullDraft, heroId: 'chou'})).toBe(fullDraft);
-    });
-});
-
 it('addBan fills the first empty ban slot', () => {
     expect(addBan({catalog, draft: createDraft({bans: ['ling', null, 'fanny']}), heroId: 'chou'}).bans[1]).toBe('chou');
-});
-
-it('resetDraft keeps only myIndex', () => {
-    expect(resetDraft({draft: createDraft({...MANUAL_GOLD_CHOU, myIndex: 3})})).toEqual(createDraft({myIndex: 3}));
 });
 
 it('removeUnknownHeroes clears the slots of dropped heroes', () => {
