@@ -1,5 +1,5 @@
 import {LANES} from 'core/content';
-import {indexSlotGroupsByHeroId, listHeroIds, listOpenLanes} from 'core/draft';
+import {indexSlotGroupsByHeroId, isMySlot, listHeroIds, listOpenLanes} from 'core/draft';
 
 /** @import {Catalog, Hero, Lane, RankBand} from 'core/content' */
 /** @import {DraftState, SlotGroup} from 'core/draft' */
@@ -7,6 +7,7 @@ import {indexSlotGroupsByHeroId, listHeroIds, listOpenLanes} from 'core/draft';
 /** Scales the likelihood of a hero whose lanes the team already has. */
 const COVERED_LANE_FACTOR = 0.1;
 const MIN_UNBANNED_SHARE = 0.01;
+const PRIORITIES = {myHeroInLane: 2, myHero: 1, otherHero: 0};
 
 /** Enemy lanes are not entered, so each enemy takes its first free lane, the least flexible hero first. */
 function estimateOpenEnemyLanes(catalog, draft) {
@@ -39,28 +40,45 @@ export function listNeededLanes({catalog, draft, slotGroup, slotIndex}) {
 }
 
 /**
- * Returns the free heroes, likeliest first: by ban rate for a ban, and by pick rate when not banned for a pick.
+ * Returns the free heroes, likeliest first: by ban rate for a ban, and by pick rate when not banned for a pick. For my
+ * slot, `myHeroes` lead, those of a needed lane first.
  *
- * @param {{catalog: Catalog, draft: DraftState, rankBand: RankBand, slotGroup: SlotGroup, slotIndex?: number}} options
+ * @param {object} options
+ * @param {Catalog} options.catalog
+ * @param {DraftState} options.draft
+ * @param {RankBand} options.rankBand
+ * @param {SlotGroup} options.slotGroup
+ * @param {number} [options.slotIndex]
+ * @param {Map<string, Lane[]>} [options.myHeroes]
  * @returns {Hero[]}
  */
-export function rankLikelyHeroes({catalog, draft, rankBand, slotGroup, slotIndex}) {
-    const usedHeroes = indexSlotGroupsByHeroId(draft);
+export function rankLikelyHeroes({catalog, draft, rankBand, slotGroup, slotIndex, myHeroes = new Map()}) {
+    const slotGroupsByHeroId = indexSlotGroupsByHeroId(draft);
     const neededLanes = listNeededLanes({catalog, draft, slotGroup, slotIndex});
+    const areMyHeroesFirst = isMySlot(draft, {slotGroup, slotIndex});
+    const hasNeededLane = (lanes) => lanes.some((lane) => neededLanes.includes(lane));
+
+    function getPriority(hero) {
+        if (!areMyHeroesFirst || !myHeroes.has(hero.id)) {
+            return PRIORITIES.otherHero;
+        }
+
+        return hasNeededLane(myHeroes.get(hero.id)) ? PRIORITIES.myHeroInLane : PRIORITIES.myHero;
+    }
 
     function getLikelihood(hero) {
         const {pickRate, banRate} = catalog.tierRowsByBand[rankBand].get(hero.id);
         if (slotGroup === 'bans') {
             return banRate;
         }
-        const laneFactor = hero.lanes.some((lane) => neededLanes.includes(lane)) ? 1 : COVERED_LANE_FACTOR;
+        const laneFactor = hasNeededLane(hero.lanes) ? 1 : COVERED_LANE_FACTOR;
 
         return (laneFactor * pickRate) / Math.max(1 - banRate / 100, MIN_UNBANNED_SHARE);
     }
 
     return catalog.heroes
-        .filter((hero) => !usedHeroes.has(hero.id))
-        .map((hero) => ({hero, likelihood: getLikelihood(hero)}))
-        .sort((first, second) => second.likelihood - first.likelihood)
+        .filter((hero) => !slotGroupsByHeroId.has(hero.id))
+        .map((hero) => ({hero, priority: getPriority(hero), likelihood: getLikelihood(hero)}))
+        .sort((first, second) => second.priority - first.priority || second.likelihood - first.likelihood)
         .map(({hero}) => hero);
 }

@@ -31,3 +31,44 @@ it('favours the lanes that the enemy lacks', () => {
 it('favours the lane of the ally slot', () => {
     expect(rankHeroIds({slotGroup: 'allies', slotIndex: 0}, {allyLanes: ['mid']})[0]).toBe('kagura');
 });
+
+it('leaves out a banned hero', () => {
+    expect(rankHeroIds({slotGroup: 'bans'}, {bans: ['fanny']})).toEqual(['miya', 'kagura', 'layla']);
+});
+
+describe('my heroes', () => {
+    const myHeroes = new Map([
+        ['kagura', ['mid']],
+        ['layla', ['gold']],
+    ]);
+    const mySlot = {slotGroup: 'allies', slotIndex: 0, myHeroes};
+
+    it('lead for my slot, likeliest first', () => {
+        expect(rankHeroIds(mySlot)).toEqual(['layla', 'kagura', 'fanny', 'miya']);
+    });
+
+    it('of my lane lead my other heroes', () => {
+        const myRoamHeroes = new Map([
+            ['fanny', ['jungle']],
+            ['kagura', ['mid', 'roam']],
+        ]);
+
+        const heroIds = rankHeroIds({...mySlot, myHeroes: myRoamHeroes}, {allyLanes: ['roam'], laneManual: [true]});
+
+        expect(heroIds).toEqual(['kagura', 'fanny', 'miya', 'layla']);
+    });
+
+    it('of another lane lead the other heroes of my lane', () => {
+        const heroIds = rankHeroIds(mySlot, {allyLanes: ['gold'], laneManual: [true]});
+
+        expect(heroIds).toEqual(['layla', 'kagura', 'miya', 'fanny']);
+    });
+
+    it.each([
+        ['allies', 1],
+        ['enemies', 0],
+        ['bans', 0],
+    ])('do not lead for %s slot %i', (slotGroup, slotIndex) => {
+        expect(rankHeroIds({slotGroup, slotIndex, myHeroes})[0]).toBe('fanny');
+    });
+});
