@@ -1,3 +1,4 @@
+import {TALENT_TIERS} from 'core/content';
 import {sortByKey} from 'core/sortByKey';
 
 /** @import {Catalog, Lane} from 'core/content' */
@@ -8,6 +9,7 @@ import {sortByKey} from 'core/sortByKey';
  * @property {string} heroId
  * @property {Lane} lane
  * @property {string} emblemId
+ * @property {string[]} [talentIds] One talent per tier, in tier order.
  * @property {string} spellId
  * @property {string} updatedAt
  */
@@ -32,7 +34,7 @@ export function findPreparation(preparations, {heroId, lane}) {
 }
 
 /**
- * Returns false when the Preparation cites an id that the catalog lacks.
+ * Returns false when the Preparation cites a hero, emblem or spell that the catalog lacks.
  *
  * @param {Catalog} catalog
  * @param {Preparation} preparation
@@ -40,6 +42,20 @@ export function findPreparation(preparations, {heroId, lane}) {
  */
 export function isPreparationUsable(catalog, {heroId, emblemId, spellId}) {
     return catalog.heroesById.has(heroId) && catalog.emblemsById.has(emblemId) && catalog.spellsById.has(spellId);
+}
+
+/**
+ * Returns the Preparation's three talents, or null unless the catalog has each of them in its tier.
+ *
+ * @param {Catalog} catalog
+ * @param {{talentIds?: (string | null)[] | null}} preparation
+ * @returns {string[] | null}
+ */
+export function getUsableTalentIds(catalog, {talentIds}) {
+    const isComplete = talentIds?.length === TALENT_TIERS.length;
+    const isInTier = (talentId, index) => catalog.talentsById.get(talentId)?.tier === TALENT_TIERS[index];
+
+    return isComplete && talentIds.every(isInTier) ? talentIds : null;
 }
 
 /**
