@@ -1,30 +1,22 @@
-import {findPreparation, isPreparationUsable} from 'core/preparation';
-import {applyCounterRules} from './applyCounterRules';
+import {composeItems} from './composeItems';
+import {composeLoadout} from './composeLoadout';
 
 /** @import {Catalog, Lane} from 'core/content' */
 /** @import {Preparation} from 'core/preparation' */
-/** @import {BuildItem, CounterItem} from './applyCounterRules' */
+/** @import {BuildItem, CounterItem} from './composeItems' */
+/** @import {Loadout} from './composeLoadout' */
 
 /**
- * @typedef {object} Build
+ * @typedef {object} ItemBuild
  * @property {string} heroId
  * @property {Lane} lane
  * @property {Lane | null} fallbackLane The lane whose items are used when the hero has no build for `lane`.
- * @property {string} emblemId
- * @property {string} spellId
- * @property {boolean} isPrepared True when the emblem and spell come from a Preparation.
- * @property {string | null} blessingId Attaches to the boots.
- * @property {BuildItem[]} items
+ * @property {string | null} blessingId
+ * @property {BuildItem[]} items In buy order.
  * @property {CounterItem[]} alsoConsider Counter items that got no slot.
  */
 
-function getFallbackSpellId(pack, baseBuild, lane) {
-    if (lane === 'jungle') {
-        return pack.jungleSpellId;
-    }
-
-    return baseBuild.spellId === pack.jungleSpellId ? pack.defaultSpellId : baseBuild.spellId;
-}
+/** @typedef {ItemBuild & Loadout} Build */
 
 function getBlessingId(catalog, baseBuild, spellId) {
     const blessing = catalog.itemsById.get(baseBuild.blessingId);
@@ -55,20 +47,15 @@ export function composeBuild({catalog, heroId, lane, enemyIds = [], preparations
     const findBaseBuild = (buildLane) => catalog.buildsByHeroId.get(heroId).find((build) => build.lane === buildLane);
     const baseBuild = findBaseBuild(lane) ?? findBaseBuild(hero.lanes[0]);
     const isFallback = baseBuild.lane !== lane;
-    const baseSpellId = isFallback ? getFallbackSpellId(catalog.pack, baseBuild, lane) : baseBuild.spellId;
-
-    const preparation = findPreparation(preparations, {heroId, lane});
-    const isPrepared = preparation !== undefined && isPreparationUsable(catalog, preparation);
-    const spellId = isPrepared ? preparation.spellId : baseSpellId;
+    const loadout = composeLoadout({catalog, baseBuild, lane, preparations});
+    const blessingId = isFallback ? null : getBlessingId(catalog, baseBuild, loadout.spellId);
 
     return {
         heroId,
         lane,
         fallbackLane: isFallback ? baseBuild.lane : null,
-        emblemId: isPrepared ? preparation.emblemId : baseBuild.emblemId,
-        spellId,
-        isPrepared,
-        blessingId: isFallback ? null : getBlessingId(catalog, baseBuild, spellId),
-        ...applyCounterRules({catalog, baseBuild, enemyIds: enemyIds.filter(Boolean)}),
+        blessingId,
+        ...loadout,
+        ...composeItems({catalog, baseBuild, enemyIds: enemyIds.filter(Boolean), blessingId}),
     };
 }

@@ -1,4 +1,7 @@
 /** @typedef {import('./composeBuild').Build} Build */
+/** @typedef {import('./composeItems').BuildItem} BuildItem */
 
-export {CORE_ITEM_COUNT} from './applyCounterRules';
+export {CORE_ITEM_COUNT} from './assignCounterSlots';
 export {composeBuild} from './composeBuild';
+export {getItemRecipe} from './getItemRecipe';
+export {listItemsAgainstHero} from './listItemsAgainstHero';
