@@ -57,9 +57,9 @@ paths:
 components:
   headers:
     ETag:
-      description: The pack's version in double quotes, such as `"7"`.
+      description: The pack's version, such as `W/"7"`. It is weak because the gzip and identity bodies share it.
       required: true
-      schema: {type: string, pattern: '^"[1-9][0-9]*"$'}
+      schema: {type: string, pattern: '^W/"[1-9][0-9]*"$'}
     CacheControlPublic:
       description: A cache may reuse the pack for 60 s, and for one day more while the server fails.
       required: true

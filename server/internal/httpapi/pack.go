@@ -18,7 +18,8 @@ func newPackHandler(cache PackCache) http.HandlerFunc {
 
 		version := strconv.Itoa(entry.Version)
 		header := w.Header()
-		header.Set("ETag", strconv.Quote(version))
+		// Weak, because the gzip and identity bodies share it (RFC 9110, section 8.8.1).
+		header.Set("ETag", `W/"`+version+`"`)
 		header.Set("Cache-Control", packCacheControl)
 		header.Set("Vary", "Accept-Encoding")
 

@@ -23,7 +23,7 @@ func TestPackStatusFollowsIfNoneMatch(t *testing.T) {
 	}{
 		{"absent", nil, 200},
 		{"unquoted", []string{`7`}, 304},
-		{"quoted", []string{`"7"`}, 304},
+		{"quoted, as every released app sends it", []string{`"7"`}, 304},
 		{"weak", []string{`W/"7"`}, 304},
 		{"wildcard", []string{`*`}, 304},
 		{"list with the version", []string{`"5", W/"7" ,"9"`}, 304},
@@ -75,10 +75,19 @@ func TestPackEncodingFollowsAcceptEncoding(t *testing.T) {
 	}
 }
 
-func TestPackETagIsQuotedVersion(t *testing.T) {
-	response := requestPack(createCache(t, 7), nil)
+func TestPackETagIsWeak(t *testing.T) {
+	tests := map[string]http.Header{
+		"identity":     nil,
+		"gzip":         {"Accept-Encoding": {"gzip"}},
+		"not modified": {"If-None-Match": {`"7"`}},
+	}
+	for name, header := range tests {
+		t.Run(name, func(t *testing.T) {
+			response := requestPack(createCache(t, 7), header)
 
-	require.Equal(t, `"7"`, response.Header().Get("ETag"))
+			require.Equal(t, `W/"7"`, response.Header().Get("ETag"))
+		})
+	}
 }
 
 func TestNotModifiedResponseHasNoContent(t *testing.T) {
