@@ -1,4 +1,5 @@
 // Package migrations embeds the SQL migrations, in golang-migrate's file layout.
+// Versions are consecutive, and each file runs as one transaction, so it must not contain BEGIN or COMMIT.
 package migrations
 
 import "embed"

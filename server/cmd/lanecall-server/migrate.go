@@ -5,8 +5,8 @@ import (
 	"fmt"
 )
 
-func runMigrate(_ context.Context, app application) error {
-	schemaVersion, err := app.store.Migrate()
+func runMigrate(ctx context.Context, app application) error {
+	schemaVersion, err := app.store.Migrate(ctx)
 	if err != nil {
 		return err
 	}

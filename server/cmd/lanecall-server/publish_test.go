@@ -42,6 +42,7 @@ func TestPublishReportsCauseOfFailure(t *testing.T) {
 		{"missing file", "missing.json", "open " + absoluteMissingPath},
 		{"schema violation", writePackFile(t, 8, ""), "pack.json: schema violation at /gamePatch"},
 		{"version conflict", writePackFile(t, 7, "other"), "pack.json: version conflict: version 7"},
+		{"mistyped version", writePackFile(t, 88888, "1.0.0"), "88888 is more than 10000 above the latest version, 7"},
 	}
 	for _, test := range tests {
 		t.Run(test.name, func(t *testing.T) {

@@ -76,6 +76,22 @@ func TestEveryReplicaLoadsNewPack(t *testing.T) {
 	}
 }
 
+func TestReplicaLoadsOtherContentOfSameVersionAfterRestore(t *testing.T) {
+	t.Parallel()
+	database := testutil.CreateMigratedDatabase(t)
+	publishVersion(t, database, 2)
+	baseURL := startReplica(t, database)
+
+	restoreTx := database.BeginTransaction(t,
+		`DROP TABLE content_packs; CREATE TABLE content_packs (version integer, body json)`)
+	_, err := restoreTx.Exec(t.Context(),
+		`INSERT INTO content_packs VALUES (2, $1)`, testutil.BuildPack(t, 2, "restored").JSON)
+	require.NoError(t, err)
+	require.NoError(t, restoreTx.Commit(t.Context()))
+
+	waitUntilBodyContains(t, baseURL+"/content/pack", `"gamePatch":"restored"`)
+}
+
 // startDegradedReplica starts a replica with version 1, then starts an outage and waits until the replica detects it.
 func startDegradedReplica(t *testing.T, database testutil.Database) (baseURL string) {
 	t.Helper()

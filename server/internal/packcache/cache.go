@@ -18,9 +18,9 @@ const (
 
 // Source provides the published packs.
 type Source interface {
-	// FindLatestVersion returns 0 when no pack is published.
-	FindLatestVersion(ctx context.Context) (int, error)
-	FindPack(ctx context.Context, version int) (contentpack.Pack, error)
+	// FindLatestChecksum returns "" when no pack is published.
+	FindLatestChecksum(ctx context.Context) (string, error)
+	FindLatestPack(ctx context.Context) (contentpack.Pack, error)
 }
 
 // Cache mirrors the latest pack of a Source. It is safe for concurrent reads while Poll runs.
@@ -29,6 +29,8 @@ type Cache struct {
 	logger  *slog.Logger
 	entry   atomic.Pointer[Entry]
 	isStale atomic.Bool
+	// checksum identifies entry. Its version does not: after a database restore, a version can have other content.
+	checksum string
 }
 
 // Load returns a cache that holds the latest pack of source.
@@ -72,20 +74,25 @@ func (c *Cache) refreshEntry(ctx context.Context) error {
 	ctx, cancel := context.WithTimeout(ctx, refreshTimeout)
 	defer cancel()
 
-	latestVersion, err := c.source.FindLatestVersion(ctx)
+	latestChecksum, err := c.source.FindLatestChecksum(ctx)
 	if err != nil {
 		return err
 	}
-	if latestVersion == 0 {
-		c.entry.Store(nil)
-		return nil
-	}
-	// A lower version is loaded too: after a database restore, running and new replicas must agree.
-	if entry := c.Entry(); entry != nil && entry.Version == latestVersion {
+	if latestChecksum == c.checksum {
 		return nil
 	}
 
-	pack, err := c.source.FindPack(ctx, latestVersion)
+	if latestChecksum == "" {
+		c.entry.Store(nil)
+	} else if err := c.loadEntry(ctx); err != nil {
+		return err
+	}
+	c.checksum = latestChecksum
+	return nil
+}
+
+func (c *Cache) loadEntry(ctx context.Context) error {
+	pack, err := c.source.FindLatestPack(ctx)
 	if err != nil {
 		return err
 	}

@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"context"
 	"errors"
+	"fmt"
 	"log/slog"
 	"strings"
 	"sync/atomic"
@@ -18,30 +19,38 @@ import (
 )
 
 type fakeSource struct {
-	latestVersion  atomic.Int32
+	latestPack     atomic.Pointer[contentpack.Pack]
 	isUnavailable  atomic.Bool
 	failsPackQuery atomic.Bool
 	hangsNextQuery atomic.Bool
 	packQueryCount atomic.Int32
 }
 
-func (s *fakeSource) FindLatestVersion(ctx context.Context) (int, error) {
-	if s.hangsNextQuery.Swap(false) {
-		<-ctx.Done()
-		return 0, ctx.Err()
-	}
-	if s.isUnavailable.Load() {
-		return 0, errors.New("connection refused")
-	}
-	return int(s.latestVersion.Load()), nil
+func createPack(version int, gamePatch string) *contentpack.Pack {
+	packJSON := fmt.Appendf(nil, `{"version":%d,"gamePatch":%q}`, version, gamePatch)
+	return &contentpack.Pack{Version: version, JSON: packJSON}
 }
 
-func (s *fakeSource) FindPack(_ context.Context, version int) (contentpack.Pack, error) {
+func (s *fakeSource) FindLatestChecksum(ctx context.Context) (string, error) {
+	if s.hangsNextQuery.Swap(false) {
+		<-ctx.Done()
+		return "", ctx.Err()
+	}
+	if s.isUnavailable.Load() {
+		return "", errors.New("connection refused")
+	}
+	if pack := s.latestPack.Load(); pack != nil {
+		return string(pack.JSON), nil
+	}
+	return "", nil
+}
+
+func (s *fakeSource) FindLatestPack(context.Context) (contentpack.Pack, error) {
 	s.packQueryCount.Add(1)
 	if s.failsPackQuery.Load() {
 		return contentpack.Pack{}, errors.New("connection reset")
 	}
-	return contentpack.Pack{Version: version, JSON: []byte("{}")}, nil
+	return *s.latestPack.Load(), nil
 }
 
 type fixture struct {
@@ -54,7 +63,7 @@ type fixture struct {
 func runWithPollingCache(t *testing.T, test func(t *testing.T, f fixture)) {
 	synctest.Test(t, func(t *testing.T) {
 		source := &fakeSource{}
-		source.latestVersion.Store(2)
+		source.latestPack.Store(createPack(2, "old"))
 		logs := &bytes.Buffer{}
 		cache, err := packcache.Load(t.Context(), source, slog.New(slog.NewTextHandler(logs, nil)))
 		require.NoError(t, err)
@@ -69,25 +78,26 @@ func advanceClock(duration time.Duration) {
 	synctest.Wait()
 }
 
-func TestPollLoadsLatestVersionWithinFiveSeconds(t *testing.T) {
+func TestPollLoadsLatestPackWithinFiveSeconds(t *testing.T) {
 	tests := []struct {
 		name           string
-		latestVersion  int32
+		latestPack     *contentpack.Pack
 		hangsNextQuery bool
 	}{
-		{name: "higher version", latestVersion: 3},
-		{name: "higher version after a hung query", latestVersion: 3, hangsNextQuery: true},
-		{name: "lower version after a restore", latestVersion: 1},
+		{name: "higher version", latestPack: createPack(3, "new")},
+		{name: "higher version after a hung query", latestPack: createPack(3, "new"), hangsNextQuery: true},
+		{name: "lower version after a restore", latestPack: createPack(1, "old")},
+		{name: "same version with other content after a restore", latestPack: createPack(2, "new")},
 	}
 	for _, test := range tests {
 		t.Run(test.name, func(t *testing.T) {
 			runWithPollingCache(t, func(t *testing.T, f fixture) {
 				f.source.hangsNextQuery.Store(test.hangsNextQuery)
-				f.source.latestVersion.Store(test.latestVersion)
+				f.source.latestPack.Store(test.latestPack)
 
 				advanceClock(5 * time.Second)
 
-				require.EqualValues(t, test.latestVersion, f.cache.Entry().Version)
+				require.Equal(t, *test.latestPack, f.cache.Entry().Pack)
 			})
 		})
 	}
@@ -103,7 +113,7 @@ func TestPollDoesNotReloadUnchangedPack(t *testing.T) {
 
 func TestPollClearsEntryWhenSourceIsEmpty(t *testing.T) {
 	runWithPollingCache(t, func(t *testing.T, f fixture) {
-		f.source.latestVersion.Store(0)
+		f.source.latestPack.Store(nil)
 
 		advanceClock(5 * time.Second)
 
@@ -114,11 +124,24 @@ func TestPollClearsEntryWhenSourceIsEmpty(t *testing.T) {
 func TestPollKeepsEntryWhenNewPackFailsToLoad(t *testing.T) {
 	runWithPollingCache(t, func(t *testing.T, f fixture) {
 		f.source.failsPackQuery.Store(true)
-		f.source.latestVersion.Store(3)
+		f.source.latestPack.Store(createPack(3, "new"))
 
 		advanceClock(time.Minute)
 
 		require.Equal(t, 2, f.cache.Entry().Version)
+	})
+}
+
+func TestPollRetriesPackThatFailedToLoad(t *testing.T) {
+	runWithPollingCache(t, func(t *testing.T, f fixture) {
+		f.source.failsPackQuery.Store(true)
+		f.source.latestPack.Store(createPack(3, "new"))
+		advanceClock(time.Minute)
+
+		f.source.failsPackQuery.Store(false)
+		advanceClock(5 * time.Second)
+
+		require.Equal(t, 3, f.cache.Entry().Version)
 	})
 }
 

@@ -1,6 +1,7 @@
 package storage
 
 import (
+	"context"
 	"errors"
 	"fmt"
 
@@ -9,6 +10,7 @@ import (
 	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
 	"github.com/golang-migrate/migrate/v4/source/iofs"
 	"github.com/jackc/pgerrcode"
+	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/stdlib"
 
@@ -19,14 +21,27 @@ import (
 var ErrNotMigrated = errors.New(`database schema is not migrated: run "lanecall-server migrate"`)
 
 // Migrate applies every pending migration and returns the resulting schema version.
-func (s *Store) Migrate() (schemaVersion uint, err error) {
+// It stops when ctx is canceled, and continues where a canceled, killed or failed call ended.
+func (s *Store) Migrate(ctx context.Context) (schemaVersion uint, err error) {
+	schemaVersion, err = s.applyMigrations(ctx)
+	if err != nil && ctx.Err() != nil {
+		return 0, fmt.Errorf("apply migrations: %w", context.Cause(ctx))
+	}
+	return schemaVersion, err
+}
+
+func (s *Store) applyMigrations(ctx context.Context) (schemaVersion uint, err error) {
 	source, err := iofs.New(migrations.Files, ".")
 	if err != nil {
 		return 0, fmt.Errorf("read migrations: %w", err)
 	}
 
 	// Not the store's pool: a failed WithInstance keeps its connection, which would block Store.Close.
-	db := stdlib.OpenDB(*s.pool.Config().ConnConfig)
+	db := stdlib.OpenDB(*s.pool.Config().ConnConfig,
+		stdlib.OptionAfterConnect(func(_ context.Context, conn *pgx.Conn) error {
+			go closeOnCancel(ctx, conn.PgConn())
+			return nil
+		}))
 	defer db.Close()
 	driver, err := migratepgx.WithInstance(db, &migratepgx.Config{})
 	if err != nil {
@@ -34,7 +49,10 @@ func (s *Store) Migrate() (schemaVersion uint, err error) {
 	}
 	defer driver.Close()
 
-	migrator, err := migrate.NewWithInstance("iofs", source, "pgx5", driver)
+	if err := s.repairDirtyVersion(ctx, driver); err != nil {
+		return 0, fmt.Errorf("repair dirty schema version: %w", unwrapMigrationError(err))
+	}
+	migrator, err := migrate.NewWithInstance("iofs", source, "pgx5", atomicDriver{driver})
 	if err != nil {
 		return 0, fmt.Errorf("create migrator: %w", err)
 	}
@@ -47,6 +65,20 @@ func (s *Store) Migrate() (schemaVersion uint, err error) {
 		return 0, fmt.Errorf("read schema version: %w", err)
 	}
 	return schemaVersion, nil
+}
+
+// closeOnCancel aborts the running statement of conn and closes its socket when ctx is canceled,
+// because golang-migrate takes no context. It returns when conn is closed.
+func closeOnCancel(ctx context.Context, conn *pgconn.PgConn) {
+	select {
+	case <-conn.CleanupDone():
+	case <-ctx.Done():
+		requestCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), closeTimeout)
+		defer cancel()
+		// The interrupted statement reports the failure.
+		_ = conn.CancelRequest(requestCtx)
+		_ = conn.Conn().Close()
+	}
 }
 
 // unwrapMigrationError drops golang-migrate's wrapper, which quotes the whole SQL file.

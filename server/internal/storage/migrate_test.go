@@ -13,7 +13,7 @@ import (
 func TestMigrateIsIdempotent(t *testing.T) {
 	store := testutil.CreateMigratedDatabase(t).OpenStore(t)
 
-	schemaVersion, err := store.Migrate()
+	schemaVersion, err := store.Migrate(t.Context())
 
 	require.NoError(t, err)
 	require.Equal(t, uint(1), schemaVersion)
@@ -25,7 +25,7 @@ func TestConcurrentMigrationsSucceed(t *testing.T) {
 	var migrators errgroup.Group
 	for range 4 {
 		migrators.Go(func() error {
-			_, err := store.Migrate()
+			_, err := store.Migrate(t.Context())
 			return err
 		})
 	}

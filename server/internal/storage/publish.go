@@ -10,6 +10,12 @@ import (
 	"lanecall/server/internal/contentpack"
 )
 
+// maxVersionIncrease catches a mistyped version, which would be permanent: no app accepts a lower one afterwards.
+const maxVersionIncrease = 10_000
+
+// ErrVersionTooHigh means that a pack's version is more than maxVersionIncrease above the latest one.
+var ErrVersionTooHigh = errors.New("version too high")
+
 // ErrVersionConflict means that a pack has new content, but its version is not above the latest one.
 var ErrVersionConflict = errors.New("version conflict")
 
@@ -38,6 +44,10 @@ func publishPack(ctx context.Context, tx pgx.Tx, pack contentpack.Pack) (inserte
 	}
 	if pack.Version <= latestVersion {
 		return false, verifyAlreadyPublished(ctx, tx, pack, latestVersion)
+	}
+	if pack.Version-latestVersion > maxVersionIncrease {
+		return false, fmt.Errorf("%w: version %d is more than %d above the latest version, %d",
+			ErrVersionTooHigh, pack.Version, maxVersionIncrease, latestVersion)
 	}
 
 	_, err = tx.Exec(ctx, `INSERT INTO content_packs (version, body) VALUES ($1, $2)`, pack.Version, pack.JSON)

@@ -5,9 +5,7 @@ import (
 	"strconv"
 	"sync"
 	"testing"
-	"time"
 
-	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
 	"golang.org/x/sync/errgroup"
 
@@ -76,30 +74,15 @@ func TestPublishPackRejectsVersionBelowConcurrentInsert(t *testing.T) {
 	database := testutil.CreateMigratedDatabase(t)
 	store := database.OpenStore(t)
 	lowerPack := testutil.BuildPack(t, 1, "lower")
-	conn, err := pgx.Connect(t.Context(), database.URL)
-	require.NoError(t, err)
-	defer conn.Close(t.Context())
-	_, err = conn.Exec(t.Context(), `BEGIN; INSERT INTO content_packs (version, body) VALUES (2, '{}')`)
-	require.NoError(t, err)
+	tx := database.BeginTransaction(t, `INSERT INTO content_packs (version, body) VALUES (2, '{}')`)
 
 	var publisher errgroup.Group
 	publisher.Go(func() error {
 		_, err := store.PublishPack(t.Context(), lowerPack)
 		return err
 	})
-	waitUntilBlockingOtherSession(t, conn)
-	_, err = conn.Exec(t.Context(), `COMMIT`)
-	require.NoError(t, err)
+	testutil.WaitForBlockedSessions(t, tx, 1)
+	require.NoError(t, tx.Commit(t.Context()))
 
 	require.ErrorIs(t, publisher.Wait(), storage.ErrVersionConflict)
-}
-
-func waitUntilBlockingOtherSession(t *testing.T, conn *pgx.Conn) {
-	t.Helper()
-	const query = `SELECT EXISTS (SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid)))`
-	require.Eventually(t, func() bool {
-		var isBlocking bool
-		err := conn.QueryRow(t.Context(), query).Scan(&isBlocking)
-		return err == nil && isBlocking
-	}, 30*time.Second, 10*time.Millisecond, "no session waits for a lock of this connection")
 }

@@ -1,6 +1,7 @@
 package storage_test
 
 import (
+	"strconv"
 	"strings"
 	"testing"
 
@@ -24,9 +25,7 @@ func createSeededStore(t *testing.T) *storage.Store {
 
 func requireLatestPack(t *testing.T, store *storage.Store, expected contentpack.Pack) {
 	t.Helper()
-	version, err := store.FindLatestVersion(t.Context())
-	require.NoError(t, err)
-	pack, err := store.FindPack(t.Context(), version)
+	pack, err := store.FindLatestPack(t.Context())
 	require.NoError(t, err)
 	require.Equal(t, expected, pack)
 }
@@ -34,7 +33,7 @@ func requireLatestPack(t *testing.T, store *storage.Store, expected contentpack.
 func TestPublishPackStoresHigherVersion(t *testing.T) {
 	tests := map[string]contentpack.Pack{
 		"next version":            testutil.BuildPack(t, 5, "next"),
-		"maximum version":         testutil.BuildPack(t, 2147483647, "next"),
+		"maximum increase":        testutil.BuildPack(t, 10_004, "next"),
 		"rollback to old content": testutil.BuildPack(t, 5, "old"),
 		"non-ASCII text":          testutil.BuildPack(t, 5, "Chang’e"),
 	}
@@ -89,4 +88,24 @@ func TestPublishPackRejectsVersionConflict(t *testing.T) {
 			requireLatestPack(t, store, testutil.BuildPack(t, 4, "new"))
 		})
 	}
+}
+
+func TestPublishPackRejectsVersionFarAboveLatest(t *testing.T) {
+	store := createSeededStore(t)
+	for _, version := range []int{10_005, 2_147_483_647} {
+		t.Run(strconv.Itoa(version), func(t *testing.T) {
+			_, err := store.PublishPack(t.Context(), testutil.BuildPack(t, version, "next"))
+
+			require.ErrorIs(t, err, storage.ErrVersionTooHigh)
+			requireLatestPack(t, store, testutil.BuildPack(t, 4, "new"))
+		})
+	}
+}
+
+func TestPublishPackLimitsFirstVersion(t *testing.T) {
+	store := testutil.CreateMigratedDatabase(t).OpenStore(t)
+
+	_, err := store.PublishPack(t.Context(), testutil.BuildPack(t, 10_001, "first"))
+
+	require.ErrorIs(t, err, storage.ErrVersionTooHigh)
 }

@@ -18,18 +18,28 @@ type rowQuerier interface {
 	QueryRow(ctx context.Context, sql string, args ...any) pgx.Row
 }
 
-// FindLatestVersion returns the highest published version, or 0 when no pack is published.
-func (s *Store) FindLatestVersion(ctx context.Context) (int, error) {
+// FindLatestChecksum returns the SHA-256 of the latest pack's JSON, or "" when no pack is published.
+func (s *Store) FindLatestChecksum(ctx context.Context) (string, error) {
+	const query = `SELECT encode(sha256(convert_to(body::text, 'UTF8')), 'hex')
+		FROM content_packs WHERE version = (SELECT max(version) FROM content_packs)`
+	var checksum string
+	err := s.pool.QueryRow(ctx, query).Scan(&checksum)
+	if err != nil && !errors.Is(err, pgx.ErrNoRows) {
+		return "", mapUndefinedTable(fmt.Errorf("select checksum of latest content pack: %w", err))
+	}
+	return checksum, nil
+}
+
+// FindLatestPack returns the pack with the highest version, or ErrPackNotFound.
+func (s *Store) FindLatestPack(ctx context.Context) (contentpack.Pack, error) {
 	version, err := findLatestVersion(ctx, s.pool)
-	return version, mapUndefinedTable(err)
+	if err != nil {
+		return contentpack.Pack{}, mapUndefinedTable(err)
+	}
+	return findPack(ctx, s.pool, version)
 }
 
-// FindPack returns the pack with the given version, or ErrPackNotFound.
-func (s *Store) FindPack(ctx context.Context, version int) (contentpack.Pack, error) {
-	pack, err := findPack(ctx, s.pool, version)
-	return pack, mapUndefinedTable(err)
-}
-
+// findLatestVersion returns 0 when no pack is published.
 func findLatestVersion(ctx context.Context, db rowQuerier) (int, error) {
 	var version int
 	if err := db.QueryRow(ctx, `SELECT coalesce(max(version), 0) FROM content_packs`).Scan(&version); err != nil {

@@ -60,7 +60,7 @@ func CreateDatabase(t *testing.T) Database {
 func CreateMigratedDatabase(t *testing.T) Database {
 	t.Helper()
 	database := CreateDatabase(t)
-	_, err := database.OpenStore(t).Migrate()
+	_, err := database.OpenStore(t).Migrate(t.Context())
 	require.NoError(t, err)
 	return database
 }
