@@ -1,6 +1,6 @@
 import {createAppStore} from 'app/store';
 import {getPreparationKey} from 'core/preparation';
-import {encodeStoredValue} from 'core/storedValues';
+import {encodeStoredValue, getDefaultValue} from 'core/storedValues';
 import {HOUR_MS} from 'core/time';
 import {createStandInServices} from 'dev/standIns/createStandInServices';
 import {createDraft, createPack} from './factories';
@@ -8,13 +8,19 @@ import {createDraft, createPack} from './factories';
 /** 10:00 local time, so that displayed times are the same in every time zone. */
 export const NOW_MS = new Date(2027, 0, 8, 10).getTime();
 
-/** Returns stand-in services whose storage holds the given state. */
-export function createTestServices({draft, preparations = [], trialAgeHours, storedValues} = {}) {
+/** Returns stand-in services whose storage holds the given state. `draft` and `settings` may be partial. */
+export function createTestServices({draft, settings, poolHeroIds, preparations = [], trialAgeHours, storedValues} = {}) {
     const services = createStandInServices({getRealTimeMs: () => NOW_MS});
-    const storeValue = (key, value) => services.storage.entries.set(key, encodeStoredValue(value));
+    const storeValue = (key, value) => services.storage.entries.set(key, encodeStoredValue(key, value));
 
     if (draft) {
         storeValue('draft', createDraft(draft));
+    }
+    if (settings) {
+        storeValue('settings', {...getDefaultValue('settings'), ...settings});
+    }
+    if (poolHeroIds) {
+        storeValue('heroPool', poolHeroIds);
     }
     if (trialAgeHours) {
         const firstOverlayUseAt = new Date(NOW_MS - trialAgeHours * HOUR_MS).toISOString();

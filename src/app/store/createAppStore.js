@@ -1,14 +1,57 @@
 import {createStore} from 'zustand/vanilla';
-import {createEmptyDraft} from 'core/draft';
-import {INITIAL_ACCESS} from 'core/overlayAccess';
+import {getDefaultValue} from 'core/storedValues';
 import {createAccessActions} from './accessActions';
-import {createContentActions} from './contentActions';
+import {createContentActions, INITIAL_CONTENT_STATE} from './contentActions';
 import {createRepository} from './createRepository';
+import {createValueBinding} from './createValueBinding';
 import {createDraftActions} from './draftActions';
+import {createHeroPoolActions} from './heroPoolActions';
 import {createOverlayActions, INITIAL_OVERLAY_STATE} from './overlayActions';
-import {createPreparationActions} from './preparationActions';
-import {createSettingsActions, DEFAULT_SETTINGS} from './settingsActions';
+import {createPreparationActions, INITIAL_PREPARATION_STATE} from './preparationActions';
+import {createSettingsActions} from './settingsActions';
 import {createToastActions} from './toastActions';
+
+function createInitialState(services) {
+    return {
+        isLoaded: false,
+        /** True from a panel opening over another app until this app returns to the foreground. */
+        isAppHidden: false,
+        ...INITIAL_CONTENT_STATE,
+        draft: getDefaultValue('draft'),
+        draftHistory: [],
+        ...INITIAL_PREPARATION_STATE,
+        poolHeroIds: getDefaultValue('heroPool'),
+        settings: getDefaultValue('settings'),
+        access: getDefaultValue('overlayAccess'),
+        deviceTimeMs: services.clock.getDeviceTimeMs(),
+        deviceLocale: services.device.getLocale(),
+        appVersion: services.device.getAppVersion(),
+        overlay: INITIAL_OVERLAY_STATE,
+        toast: null,
+    };
+}
+
+function createActions({store, services, bundledPack}) {
+    const repository = createRepository(services.storage);
+    const {showToast, dismissToast, reportSaveResult} = createToastActions(store);
+    const bindStoredValue = (options) => createValueBinding({store, repository, reportSaveResult, ...options});
+    const dependencies = {store, services, bundledPack, repository, bindStoredValue, showToast, reportSaveResult};
+
+    const draftActions = createDraftActions(dependencies);
+    const settingsActions = createSettingsActions(dependencies);
+    const accessActions = createAccessActions(dependencies);
+
+    return {
+        dismissToast,
+        ...draftActions,
+        ...settingsActions,
+        ...accessActions,
+        ...createPreparationActions(dependencies),
+        ...createHeroPoolActions({...dependencies, updateSettings: settingsActions.updateSettings}),
+        ...createContentActions({...dependencies, replaceCatalog: draftActions.replaceCatalog}),
+        ...createOverlayActions({...dependencies, updateAccess: accessActions.updateAccess}),
+    };
+}
 
 /**
  * Creates the zustand store that the app and the overlay panel share, with its `actions`. The state holds inputs
@@ -17,50 +60,38 @@ import {createToastActions} from './toastActions';
  * @param {{services: import('core/ports').Services, bundledPack: import('core/content').ContentPack}} options
  */
 export function createAppStore({services, bundledPack}) {
-    const store = createStore(() => ({
-        isLoaded: false,
-        /** True from a panel opening over another app until this app returns to the foreground. */
-        isAppHidden: false,
-        catalog: null,
-        draft: createEmptyDraft(),
-        draftHistory: [],
-        preparations: [],
-        settings: DEFAULT_SETTINGS,
-        access: INITIAL_ACCESS,
-        deviceTimeMs: services.clock.getDeviceTimeMs(),
-        deviceLocale: services.device.getLocale(),
-        appVersion: services.device.getAppVersion(),
-        overlay: INITIAL_OVERLAY_STATE,
-        toast: null,
-    }));
-    const toast = createToastActions(store);
-    const dependencies = {store, services, repository: createRepository(services.storage), showToast: toast.showToast};
+    const store = createStore(() => createInitialState(services));
+    const actions = createActions({store, services, bundledPack});
 
-    const draft = createDraftActions(dependencies);
-    const settings = createSettingsActions(dependencies);
-    const preparations = createPreparationActions(dependencies);
-    const access = createAccessActions(dependencies);
-    const content = createContentActions({...dependencies, bundledPack, replaceCatalog: draft.replaceCatalog});
-    const overlay = createOverlayActions({...dependencies, updateAccess: access.updateAccess});
+    /** A later call repeats only the reads and writes that failed. */
+    function loadStoredValues() {
+        return Promise.all([
+            actions.loadCatalog().then(actions.loadDraft),
+            actions.loadSettings(),
+            actions.loadHeroPool(),
+            actions.loadPreparations(),
+            actions.loadAccess(),
+        ]);
+    }
+
+    function resumeApp() {
+        return Promise.all([actions.resumeOverlay(), loadStoredValues().then(actions.refreshContent)]);
+    }
 
     function handleForeground() {
         store.setState({isAppHidden: false, deviceLocale: services.device.getLocale()});
-        overlay.resumeOverlay();
+        resumeApp();
     }
 
     /** Loads the stored state, which shows the first screen, and then refreshes the content. */
     async function startApp() {
-        await Promise.all([
-            content.loadCatalog().then(draft.loadDraft),
-            settings.loadSettings(),
-            preparations.loadPreparations(),
-        ]);
+        await loadStoredValues();
         services.appLifecycle.subscribeToForeground(handleForeground);
-        overlay.subscribeToOverlayEvents(settings.updateSettings);
+        actions.subscribeToOverlayEvents(actions.updateSettings);
         store.setState({isLoaded: true});
 
-        await Promise.all([overlay.checkOverlay(), content.refreshContent()]);
+        await resumeApp();
     }
 
-    return {...store, actions: {...toast, ...draft, ...settings, ...preparations, ...content, ...overlay, startApp}};
+    return {...store, actions: {...actions, startApp}};
 }

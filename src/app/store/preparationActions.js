@@ -1,89 +1,132 @@
 import {findPreparation, getPreparationKey} from 'core/preparation';
+import {createTaskQueue} from './createTaskQueue';
+import {TOAST_DURATION_MS} from './toastActions';
 
-// One key an entry, so a failed read or a corrupt value cannot overwrite the other entries.
+// One key per entry, so a failed read or a corrupt value cannot overwrite the other entries.
 const KEY_PREFIX = 'preparation/';
 
-function getStorageKey(preparation) {
-    return KEY_PREFIX + getPreparationKey(preparation);
+export const INITIAL_PREPARATION_STATE = {
+    preparations: [],
+    /** The entries that Undo currently offers to restore. */
+    deletedPreparations: [],
+};
+
+function getStorageKey(heroAndLane) {
+    return KEY_PREFIX + getPreparationKey(heroAndLane);
 }
 
-function haveSameKey(preparation, otherPreparation) {
-    return getPreparationKey(preparation) === getPreparationKey(otherPreparation);
+function omitEntry(preparations, heroAndLane) {
+    return preparations.filter((entry) => getPreparationKey(entry) !== getPreparationKey(heroAndLane));
 }
 
-export function createPreparationActions({store, services, repository, showToast}) {
-    function listOtherPreparations(preparation) {
-        return store.getState().preparations.filter((entry) => !haveSameKey(entry, preparation));
-    }
+/** The state changes only after the storage has, so the list never shows an entry that a restart would lose. */
+export function createPreparationActions({store, services, repository, showToast, reportSaveResult}) {
+    const enqueueChange = createTaskQueue();
+    let undoTimer;
 
-    async function writePreparation(preparation) {
-        await repository.writeValue(getStorageKey(preparation), preparation);
+    const findEntry = (heroAndLane) => findPreparation(store.getState().preparations, heroAndLane);
 
-        // A pending Undo for this hero and lane would overwrite the entry just written.
-        const {toast} = store.getState();
-        const cancelsUndo = toast?.deletedPreparation && haveSameKey(toast.deletedPreparation, preparation);
-        store.setState({
-            preparations: [...listOtherPreparations(preparation), preparation],
-            toast: cancelsUndo ? null : toast,
+    function loadEntry(storageKey) {
+        return repository.loadValue(storageKey, (preparation) => {
+            if (preparation !== null) {
+                store.setState(({preparations}) => ({preparations: [...preparations, preparation]}));
+            }
         });
     }
 
-    async function removePreparation(preparation) {
-        await repository.removeValue(getStorageKey(preparation));
-        store.setState({preparations: listOtherPreparations(preparation)});
+    async function writeEntry(preparation) {
+        await repository.writeValue(getStorageKey(preparation), preparation);
+        store.setState(({preparations, deletedPreparations}) => ({
+            preparations: [...omitEntry(preparations, preparation), preparation],
+            deletedPreparations: omitEntry(deletedPreparations, preparation),
+        }));
     }
 
-    /** Runs a storage change and resolves to whether it succeeded. A failure is shown to the player. */
-    async function reportFailure(changeStorage) {
-        try {
-            await changeStorage();
+    async function removeEntry(preparation) {
+        await repository.removeValue(getStorageKey(preparation));
+        store.setState(({preparations}) => ({preparations: omitEntry(preparations, preparation)}));
+    }
 
-            return true;
-        } catch {
-            showToast('saveFailed');
+    function createEntry({heroId, lane, emblemId, talentIds, spellId}, previousEntry) {
+        return {
+            id: previousEntry?.id ?? services.createId(),
+            heroId,
+            lane,
+            emblemId,
+            ...(talentIds && {talentIds}),
+            spellId,
+            updatedAt: new Date(services.clock.getDeviceTimeMs()).toISOString(),
+        };
+    }
 
-            return false;
-        }
+    /** Adds `preparation` to the Undo offer, and restarts the offer's timer. */
+    function offerUndo(preparation) {
+        clearTimeout(undoTimer);
+        undoTimer = setTimeout(() => store.setState({deletedPreparations: []}), TOAST_DURATION_MS);
+        store.setState(({deletedPreparations}) => ({
+            deletedPreparations: [...omitEntry(deletedPreparations, preparation), preparation],
+        }));
+    }
+
+    /** Runs `changeStorage` after the earlier changes, reports the result, and resolves to whether it succeeded. */
+    async function changeEntry(heroAndLane, changeStorage) {
+        const isSaved = await enqueueChange(changeStorage).then(
+            () => true,
+            () => false,
+        );
+        reportSaveResult(getStorageKey(heroAndLane), isSaved);
+
+        return isSaved;
     }
 
     return {
         async loadPreparations() {
-            const keys = await repository.listKeys(KEY_PREFIX).catch(() => []);
-            const entries = await Promise.all(keys.map(repository.readValueOrNull));
-            store.setState({preparations: entries.filter((entry) => entry !== null)});
+            const storageKeys = await repository.listKeys(KEY_PREFIX).catch(() => []);
+            await Promise.allSettled(storageKeys.map(loadEntry));
         },
 
-        /** Saves the choices. `editedPreparation` is removed afterwards when its hero or lane has changed. */
-        savePreparation({heroId, lane, emblemId, spellId}, editedPreparation) {
-            const previousEntry = editedPreparation ?? findPreparation(store.getState().preparations, {heroId, lane});
-            const updatedAt = new Date(services.clock.getDeviceTimeMs()).toISOString();
-            const preparation = {
-                id: previousEntry?.id ?? services.createId(),
-                heroId,
-                lane,
-                emblemId,
-                spellId,
-                updatedAt,
-            };
+        /**
+         * Saves `choices`, then removes the optional `editedPreparation` if its hero or lane has changed.
+         *
+         * @returns {Promise<'saved' | 'failed' | 'conflict'>} `conflict` when nothing was written because the storage
+         *     had an entry for this hero and lane that no earlier read had loaded. A second call replaces that entry.
+         */
+        async savePreparation(choices, editedPreparation) {
+            const knownEntry = findEntry(choices);
+            if (!(await changeEntry(choices, () => loadEntry(getStorageKey(choices))))) {
+                return 'failed';
+            }
+            if (!knownEntry && findEntry(choices)) {
+                return 'conflict';
+            }
 
-            return reportFailure(async () => {
-                await writePreparation(preparation);
-                if (editedPreparation && !haveSameKey(editedPreparation, preparation)) {
-                    await removePreparation(editedPreparation);
+            const preparation = createEntry(choices, editedPreparation ?? knownEntry);
+            const isSaved = await changeEntry(preparation, async () => {
+                await writeEntry(preparation);
+                if (editedPreparation && getPreparationKey(editedPreparation) !== getPreparationKey(preparation)) {
+                    await removeEntry(editedPreparation);
                 }
+                showToast('preparationSaved', {preparation});
             });
+
+            return isSaved ? 'saved' : 'failed';
         },
 
+        /** Resolves to whether `preparation` was deleted. */
         deletePreparation(preparation) {
-            return reportFailure(async () => {
-                await removePreparation(preparation);
-                showToast('preparationDeleted', preparation);
+            return changeEntry(preparation, async () => {
+                await removeEntry(preparation);
+                offerUndo(preparation);
             });
         },
 
-        /** A failed restore offers Undo again, since the toast holds the only copy of the entry. */
-        restorePreparation(preparation) {
-            return writePreparation(preparation).catch(() => showToast('saveFailed', preparation));
+        /** An entry that fails to be restored is offered again, since the state holds its only copy. */
+        async restorePreparations() {
+            for (const preparation of store.getState().deletedPreparations) {
+                if (!(await changeEntry(preparation, () => writeEntry(preparation)))) {
+                    offerUndo(preparation);
+                }
+            }
         },
     };
 }

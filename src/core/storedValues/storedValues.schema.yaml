@@ -1,4 +1,4 @@
-# Format version 1 of the values stored on the phone. Each definition becomes a generated validator.
+# The current format of each value stored on the phone. Each definition becomes a generated validator.
 $defs:
   Draft:
     type: object
@@ -11,6 +11,8 @@ $defs:
       bans: {type: array, minItems: 10, maxItems: 10, items: {type: [string, 'null']}}
       myIndex: {type: integer, minimum: 0, maximum: 4}
       firstPickGroup: {enum: [allies, enemies, null]}
+      laneOpponentId: {type: [string, 'null']}
+      areBansEnded: {type: boolean}
   Settings:
     type: object
     required: [languageOverride, rankBand, handleY, isHintDismissed]
@@ -19,6 +21,8 @@ $defs:
       rankBand: {enum: [low, mid, high, top]}
       handleY: {type: number, minimum: 0, maximum: 1}
       isHintDismissed: {type: boolean}
+      isMyHeroesFirst: {type: boolean}
+  HeroPool: {type: array, items: {type: string}}
   OverlayAccess:
     type: object
     required: [firstOverlayUseAt, unlockedUntil, maxSeenAt, elapsedRealtimeMs]
@@ -29,6 +33,7 @@ $defs:
       unlockedUntil: *optionalTime
       maxSeenAt: *optionalTime
       elapsedRealtimeMs: {type: number, minimum: 0}
+      deviceTimeMs: {type: number}
   Preparation:
     type: object
     required: [id, heroId, lane, emblemId, spellId, updatedAt]
@@ -37,5 +42,6 @@ $defs:
       heroId: {type: string}
       lane: {enum: [gold, exp, mid, jungle, roam]}
       emblemId: {type: string}
+      talentIds: {type: array, items: {type: string}}
       spellId: {type: string}
       updatedAt: {type: string}

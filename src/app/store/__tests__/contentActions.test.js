@@ -80,7 +80,7 @@ describe('a newer pack', () => {
 
     it('is not fetched within 12 h of the last check', async () => {
         const services = connectServices('fixture');
-        services.storage.entries.set('contentCheckedAtMs', encodeStoredValue(NOW_MS - 1));
+        services.storage.entries.set('contentCheckedAtMs', encodeStoredValue('contentCheckedAtMs', NOW_MS - 1));
 
         expect(getPackVersion(await startStore(services))).toBe(2);
     });
@@ -102,7 +102,7 @@ it('records the check time after a 304', async () => {
 
     await startStore(services);
 
-    expect(services.storage.entries.get('contentCheckedAtMs')).toBe(encodeStoredValue(NOW_MS));
+    expect(services.storage.entries.get('contentCheckedAtMs')).toBe(encodeStoredValue('contentCheckedAtMs', NOW_MS));
 });
 
 it('sends the current version in If-None-Match', async () => {

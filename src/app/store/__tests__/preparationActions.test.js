@@ -18,10 +18,16 @@ async function listHeroIdsAfterRestart() {
     return preparations.map(({heroId}) => heroId).sort();
 }
 
+function getStoredValue(key) {
+    return JSON.parse(services.storage.entries.get(key)).value;
+}
+
 it('loses no entry by saving after a failed read', async () => {
     services.storage.failsReads = true;
+    const store = await startStore(services);
+    services.storage.failsReads = false;
 
-    await (await startStore(services)).actions.savePreparation(CHOU);
+    await store.actions.savePreparation(CHOU);
 
     expect(await listHeroIdsAfterRestart()).toEqual(['chou', 'kagura', 'miya']);
 });
@@ -59,11 +65,97 @@ it('keeps an entry listed when its deletion fails', async () => {
     expect(store.getState().preparations).toEqual([KAGURA, MIYA]);
 });
 
-it('cancels the Undo of a deletion when that entry is saved again', async () => {
+it('loads the other entries when one read fails', async () => {
+    const {getItem} = services.storage;
+    services.storage.getItem = (key) =>
+        key === 'preparation/kagura/mid' ? Promise.reject(new Error('storage unavailable')) : getItem(key);
+
+    expect((await startStore(services)).getState().preparations).toEqual([MIYA]);
+});
+
+it('stores the chosen talents', async () => {
     const store = await startStore(services);
-    await store.actions.deletePreparation(KAGURA);
 
-    await store.actions.savePreparation({...KAGURA, spellId: 'flicker'});
+    await store.actions.savePreparation({...CHOU, talentIds: ['rupture', 'tenacity', 'killing-spree']});
 
-    expect(store.getState().toast).toBeNull();
+    expect(getStoredValue('preparation/chou/exp').talentIds).toEqual(['rupture', 'tenacity', 'killing-spree']);
+});
+
+it('opens an entry that was saved without talents', async () => {
+    await (await startStore(services)).actions.savePreparation({...CHOU, talentIds: null});
+
+    expect(await listHeroIdsAfterRestart()).toContain('chou');
+});
+
+it('keeps the id of an entry that is saved again', async () => {
+    await (await startStore(services)).actions.savePreparation({...KAGURA, id: undefined, spellId: 'flicker'});
+
+    expect(getStoredValue('preparation/kagura/mid').id).toBe('3f0c1f0e-5b1d-4c57-9a53-0d6f3a1c2b7e');
+});
+
+describe('saving over an entry that a failed key listing hid', () => {
+    const choices = {...KAGURA, spellId: 'inspire'};
+    let store;
+
+    beforeEach(async () => {
+        services.storage.getAllKeys = () => Promise.reject(new Error('storage unavailable'));
+        store = await startStore(services);
+    });
+
+    it('reports a conflict', async () => {
+        expect(await store.actions.savePreparation(choices)).toBe('conflict');
+    });
+
+    it('replaces the entry at the second attempt', async () => {
+        await store.actions.savePreparation(choices);
+        await store.actions.savePreparation(choices);
+
+        expect(getStoredValue('preparation/kagura/mid').spellId).toBe('inspire');
+    });
+});
+
+describe('Undo', () => {
+    let store;
+
+    beforeEach(async () => {
+        store = await startStore(services);
+        await store.actions.deletePreparation(KAGURA);
+    });
+
+    it('restores every deletion made while it was offered', async () => {
+        await jest.advanceTimersByTimeAsync(3000);
+        await store.actions.deletePreparation(MIYA);
+        await jest.advanceTimersByTimeAsync(3000);
+
+        await store.actions.restorePreparations();
+
+        expect(await listHeroIdsAfterRestart()).toEqual(['kagura', 'miya']);
+    });
+
+    it('does not restore a deletion whose offer has ended', async () => {
+        await jest.advanceTimersByTimeAsync(4000);
+        await store.actions.deletePreparation(MIYA);
+
+        await store.actions.restorePreparations();
+
+        expect(await listHeroIdsAfterRestart()).toEqual(['miya']);
+    });
+
+    it('no longer offers an entry that is saved again', async () => {
+        await store.actions.deletePreparation(MIYA);
+
+        await store.actions.savePreparation({...KAGURA, spellId: 'flicker'});
+
+        expect(store.getState().deletedPreparations).toEqual([MIYA]);
+    });
+
+    it('is offered for another 4 s when restoring fails', async () => {
+        await jest.advanceTimersByTimeAsync(3000);
+        services.storage.failsWrites = true;
+
+        await store.actions.restorePreparations();
+        await jest.advanceTimersByTimeAsync(3000);
+
+        expect(store.getState().deletedPreparations).toEqual([KAGURA]);
+    });
 });
