@@ -12,6 +12,7 @@ const EXPIRY_WARNING_MS = 15 * MINUTE_MS;
  * @property {string | null} unlockedUntil
  * @property {string | null} maxSeenAt Null before the first clock reading.
  * @property {number} elapsedRealtimeMs The time since boot at the last reading.
+ * @property {number} [deviceTimeMs] The phone clock at the last reading. Absent in a value stored by app 1.0.0.
  */
 
 /**
@@ -21,7 +22,7 @@ const EXPIRY_WARNING_MS = 15 * MINUTE_MS;
  * @property {number} remainingMinutes Rounded up.
  * @property {number} durationMs The full length of the current trial or unlock.
  * @property {boolean} canExtend False while an unlock would end before the current access does.
- * @property {boolean} isExpiringSoon
+ * @property {boolean} isExpiringSoon True with less than 15 minutes left, and after expiry.
  */
 
 /** @type {OverlayAccess} */
@@ -35,20 +36,33 @@ function formatIsoTime(timeMs) {
     return new Date(timeMs).toISOString();
 }
 
+/** Returns the real time since the last reading, as far as the two clocks show it. */
+function getPassedTimeMs(access, {deviceTimeMs, elapsedRealtimeMs}) {
+    const hasRebooted = elapsedRealtimeMs < access.elapsedRealtimeMs;
+    if (!hasRebooted) {
+        return elapsedRealtimeMs - access.elapsedRealtimeMs;
+    }
+
+    // Only the phone clock spans a reboot. An advance that reaches maxSeenAt may be the correction of a rollback.
+    const isClockBehind = deviceTimeMs < parseTimeMs(access.maxSeenAt);
+    const clockAdvanceMs = deviceTimeMs - (access.deviceTimeMs ?? deviceTimeMs);
+
+    return isClockBehind ? Math.max(elapsedRealtimeMs, clockAdvanceMs) : elapsedRealtimeMs;
+}
+
 /**
  * Advances `maxSeenAt` by at least the real time since the last reading, so a clock rollback neither extends access
- * nor stops the countdown. A smaller time since boot means a reboot, and counts from zero.
+ * nor stops the countdown.
  *
  * @param {OverlayAccess} access
  * @param {{deviceTimeMs: number, elapsedRealtimeMs: number}} reading
  * @returns {OverlayAccess}
  */
-export function recordClockReading(access, {deviceTimeMs, elapsedRealtimeMs}) {
-    const hasRebooted = elapsedRealtimeMs < access.elapsedRealtimeMs;
-    const passedMs = hasRebooted ? elapsedRealtimeMs : elapsedRealtimeMs - access.elapsedRealtimeMs;
-    const maxSeenAtMs = Math.max(deviceTimeMs, parseTimeMs(access.maxSeenAt) + passedMs);
+export function recordClockReading(access, reading) {
+    const {deviceTimeMs, elapsedRealtimeMs} = reading;
+    const maxSeenAtMs = Math.max(deviceTimeMs, parseTimeMs(access.maxSeenAt) + getPassedTimeMs(access, reading));
 
-    return {...access, maxSeenAt: formatIsoTime(maxSeenAtMs), elapsedRealtimeMs};
+    return {...access, maxSeenAt: formatIsoTime(maxSeenAtMs), elapsedRealtimeMs, deviceTimeMs};
 }
 
 /**

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import {getAccessStatus, grantUnlock, INITIAL_ACCESS, recordClockReading, startTrial} from 'core/overlayAccess';
-import {HOUR_MS} from 'core/time';
+import {HOUR_MS, MINUTE_MS} from 'core/time';
 
+const DAY_MS = 24 * HOUR_MS;
 const START_TIME_MS = Date.parse('2027-01-08T00:00:00Z');
 const START_UPTIME_MS = 50 * HOUR_MS;
 
@@ -46,10 +47,68 @@ describe('status', () => {
         expect(getAccessStatus(readClocks(trialAccess, 21 * HOUR_MS - 1)).canExtend).toBe(false);
     });
 
-    it('counts the time since boot from zero after a reboot', () => {
-        const access = recordClockReading(trialAccess, {deviceTimeMs: 0, elapsedRealtimeMs: 2 * HOUR_MS});
+    it('can be extended once exactly 3 h remain', () => {
+        expect(getAccessStatus(readClocks(trialAccess, 21 * HOUR_MS)).canExtend).toBe(true);
+    });
 
-        expect(getAccessStatus(access).remainingMs).toBe(22 * HOUR_MS);
+    it('is not expiring soon with 15 minutes left', () => {
+        expect(getAccessStatus(readClocks(trialAccess, DAY_MS - 15 * MINUTE_MS)).isExpiringSoon).toBe(false);
+    });
+
+    it('is expiring soon with less than 15 minutes left', () => {
+        expect(getAccessStatus(readClocks(trialAccess, DAY_MS - 15 * MINUTE_MS + 1)).isExpiringSoon).toBe(true);
+    });
+
+    it('rounds the remaining minutes up', () => {
+        expect(getAccessStatus(readClocks(trialAccess, DAY_MS - 1)).remainingMinutes).toBe(1);
+    });
+});
+
+describe('a reboot', () => {
+    /** The trial's start, with the phone clock set back ten days at once. */
+    const rolledBackAccess = readClocks(trialAccess, 0, -10 * DAY_MS);
+
+    function getRemainingHours(access, {clockAdvanceMs, elapsedRealtimeMs}) {
+        const deviceTimeMs = START_TIME_MS - 10 * DAY_MS + clockAdvanceMs;
+
+        return getAccessStatus(recordClockReading(access, {deviceTimeMs, elapsedRealtimeMs})).remainingMs / HOUR_MS;
+    }
+
+    it('counts the advance of a phone clock that is still behind', () => {
+        expect(getRemainingHours(rolledBackAccess, {clockAdvanceMs: 5 * HOUR_MS, elapsedRealtimeMs: HOUR_MS})).toBe(19);
+    });
+
+    it('counts the time since boot when that is larger', () => {
+        expect(getRemainingHours(rolledBackAccess, {clockAdvanceMs: -DAY_MS, elapsedRealtimeMs: HOUR_MS})).toBe(23);
+    });
+
+    it('does not count the correction of a rollback', () => {
+        const clockAdvanceMs = 10 * DAY_MS + 2 * HOUR_MS;
+
+        expect(getRemainingHours(rolledBackAccess, {clockAdvanceMs, elapsedRealtimeMs: HOUR_MS})).toBe(22);
+    });
+
+    it('counts the time since boot for a value stored by app 1.0.0', () => {
+        const storedAccess = {...rolledBackAccess, deviceTimeMs: undefined};
+
+        expect(getRemainingHours(storedAccess, {clockAdvanceMs: 5 * HOUR_MS, elapsedRealtimeMs: HOUR_MS})).toBe(23);
+    });
+
+    it('on each of 48 days does not stretch a trial that began with the clock a year ahead', () => {
+        const sessionMs = 30 * MINUTE_MS;
+        let access = startTrial(readClocks(INITIAL_ACCESS, 0, 365 * DAY_MS));
+        const daysWithAccess = [];
+
+        for (let day = 0; day < 48; day += 1) {
+            const bootTimeMs = START_TIME_MS + day * DAY_MS;
+            access = recordClockReading(access, {deviceTimeMs: bootTimeMs, elapsedRealtimeMs: 0});
+            if (getAccessStatus(access).type === 'trial') {
+                daysWithAccess.push(day);
+            }
+            access = recordClockReading(access, {deviceTimeMs: bootTimeMs + sessionMs, elapsedRealtimeMs: sessionMs});
+        }
+
+        expect(daysWithAccess).toEqual([0]);
     });
 });
 
