@@ -23,6 +23,9 @@ export function createFakeOverlay() {
         async stop() {
             windows.setState({isHandleVisible: false, isPanelOpen: false});
         },
+        async setHandleLabel(handleLabel) {
+            windows.setState({handleLabel});
+        },
         openPanel() {
             windows.setState({isPanelOpen: true});
             emit('panelOpened');

@@ -43,6 +43,9 @@ function createFakeForegroundService() {
         async start(texts) {
             foregroundService.notificationTexts = texts;
         },
+        async updateNotification(texts) {
+            foregroundService.notificationTexts &&= texts;
+        },
         async stop() {
             foregroundService.notificationTexts = null;
         },

@@ -5,6 +5,17 @@ const NOTIFICATION_ID = 'overlay';
 const STOP_ACTION_ID = 'stop';
 const START_TIMEOUT_MS = 10000;
 
+/** Renames the channel when it exists. */
+function createChannel(name) {
+    return notifee.createChannel({
+        id: CHANNEL_ID,
+        name,
+        importance: AndroidImportance.LOW,
+        badge: false,
+        vibration: false,
+    });
+}
+
 function displayNotification({title, body, stopLabel}) {
     return notifee.displayNotification({
         id: NOTIFICATION_ID,
@@ -32,6 +43,8 @@ export function createForegroundService() {
     const stopActionListeners = new Set();
     let resolveStart = null;
     let resolveRunner = null;
+
+    const isRunning = () => resolveRunner !== null;
 
     /** Notifee's runner. JavaScript timers run in the background for as long as its promise is pending. */
     function runServiceTask() {
@@ -71,25 +84,27 @@ export function createForegroundService() {
 
     async function startService(texts) {
         // Notifee does not invoke the runner again for a running service.
-        if (resolveRunner !== null) {
+        if (isRunning()) {
             return;
         }
 
         // The result is ignored: without POST_NOTIFICATIONS the service runs with its notification hidden.
         await notifee.requestPermission();
-        await notifee.createChannel({
-            id: CHANNEL_ID,
-            name: texts.channelName,
-            importance: AndroidImportance.LOW,
-            badge: false,
-            vibration: false,
-        });
+        await createChannel(texts.channelName);
 
         try {
             await launchService(texts);
         } catch (error) {
             await stopService();
             throw error;
+        }
+    }
+
+    async function updateNotification(texts) {
+        // On a stopped service, displayNotification would start it.
+        if (isRunning()) {
+            await createChannel(texts.channelName);
+            await displayNotification(texts);
         }
     }
 
@@ -111,5 +126,5 @@ export function createForegroundService() {
     notifee.onForegroundEvent(handleNotificationEvent);
     notifee.onBackgroundEvent(handleNotificationEvent);
 
-    return {start: startService, stop: stopService, subscribeToStopAction};
+    return {start: startService, stop: stopService, updateNotification, subscribeToStopAction};
 }

@@ -8,6 +8,7 @@ export function createOverlay() {
     return {
         start: ({handleY, handleLabel}) => LanecallOverlay.start({handleY, handleLabel}),
         stop: () => LanecallOverlay.stop(),
+        setHandleLabel: (handleLabel) => LanecallOverlay.setHandleLabel(handleLabel),
         closePanel: () => LanecallOverlay.closePanel(),
         canDraw: () => LanecallOverlay.canDraw(),
         openPermissionSettings: () => LanecallOverlay.openPermissionSettings(),

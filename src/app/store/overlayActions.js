@@ -1,8 +1,11 @@
 import {getTranslator, selectLanguage} from 'app/i18n/translator';
 import {getAccessStatus, grantUnlock, startTrial} from 'core/overlayAccess';
+import {MINUTE_MS} from 'core/time';
+import {applyTimeout} from './applyTimeout';
 import {createTaskQueue} from './createTaskQueue';
 
 const OVERLAY_CHECK_INTERVAL_MS = 10000;
+const AD_TIMEOUT_MS = 2 * MINUTE_MS;
 
 export const INITIAL_OVERLAY_STATE = {
     /** @type {'stopped' | 'starting' | 'running' | 'failed'} */
@@ -16,7 +19,7 @@ export const INITIAL_OVERLAY_STATE = {
 
 export function createOverlayActions({store, services, showToast, updateAccess}) {
     const {overlay, foregroundService, appLifecycle, adGate, device} = services;
-    // Starts, stops, checks and panel events run one at a time.
+    // Starts, stops, checks, text updates and panel events run one at a time.
     const enqueueTransition = createTaskQueue();
     let checkTimer = null;
     let isPanelOpen = false;
@@ -57,6 +60,15 @@ export function createOverlayActions({store, services, showToast, updateAccess})
         await updateAccess(startTrial);
         checkTimer = setInterval(checkOverlay, OVERLAY_CHECK_INTERVAL_MS);
         setOverlayState({runState: 'running'});
+    }
+
+    /** A failure leaves the previous language, which is no reason to stop the overlay. */
+    async function updateNativeTexts() {
+        const t = getTranslator(selectLanguage(store.getState()));
+        await Promise.allSettled([
+            foregroundService.updateNotification(t('overlay.notification')),
+            overlay.setHandleLabel(t('overlay.handleLabel')),
+        ]);
     }
 
     /** Reads the clocks and the permission, and stops an overlay that may no longer run. An open panel defers expiry. */
@@ -107,18 +119,31 @@ export function createOverlayActions({store, services, showToast, updateAccess})
         await overlay.openPermissionSettings().catch(() => showToast('settingsUnavailable'));
     }
 
+    async function unlockOverlay() {
+        await updateAccess(grantUnlock);
+        await startOverlay();
+    }
+
+    async function unlockIfCompleted(outcomePromise) {
+        if ((await outcomePromise) === 'completed') {
+            await unlockOverlay();
+        }
+    }
+
     async function watchAd() {
         if (getOverlayState().isAdPending) {
             return;
         }
 
         setOverlayState({isAdPending: true});
-        const outcome = await adGate.showRewarded().catch(() => 'failed');
+        const outcomePromise = adGate.showRewarded().catch(() => 'failed');
+        const outcome = await applyTimeout(outcomePromise, AD_TIMEOUT_MS).catch(() => 'failed');
         if (outcome === 'completed') {
-            await updateAccess(grantUnlock);
-            await startOverlay();
+            await unlockOverlay();
         } else {
             showToast('adUnavailable');
+            // Not awaited: an ad that timed out may complete later, or never answer.
+            unlockIfCompleted(outcomePromise);
         }
         setOverlayState({isAdPending: false});
     }
@@ -144,6 +169,11 @@ export function createOverlayActions({store, services, showToast, updateAccess})
         overlay.subscribe('handleMoved', (handleY) => updateSettings({handleY}));
         overlay.subscribe('overlayFailed', () => enqueueTransition(() => hideHandle('failed')));
         foregroundService.subscribeToStopAction(stopOverlay);
+        store.subscribe((state, previousState) => {
+            if (selectLanguage(state) !== selectLanguage(previousState)) {
+                enqueueTransition(updateNativeTexts);
+            }
+        });
     }
 
     return {

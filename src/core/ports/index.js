@@ -46,6 +46,7 @@
  * @property {(options: {handleY: number, handleLabel: string}) => Promise<void>} start Rejects when the handle cannot
  *     be shown.
  * @property {() => Promise<void>} stop Idempotent.
+ * @property {(handleLabel: string) => Promise<void>} setHandleLabel Renames a visible handle for screen readers.
  * @property {() => Promise<void>} closePanel Closes an open panel, which emits `panelClosed`.
  * @property {() => Promise<boolean>} canDraw
  * @property {() => Promise<void>} openPermissionSettings Rejects when the phone has no such settings screen.
@@ -55,12 +56,15 @@
 
 /** @typedef {'panelOpened' | 'panelClosed' | 'handleMoved' | 'overlayFailed'} OverlayEventName */
 
+/** @typedef {{channelName: string, title: string, body: string, stopLabel: string}} NotificationTexts */
+
 /**
  * Keeps the process and its timers alive while the overlay runs.
  *
  * @typedef {object} ForegroundService
- * @property {(texts: {channelName: string, title: string, body: string, stopLabel: string}) => Promise<void>} start
- *     Resolves once the service runs. Rejects when it fails to start or times out.
+ * @property {(texts: NotificationTexts) => Promise<void>} start Resolves once the service runs. Rejects when it fails
+ *     to start or times out.
+ * @property {(texts: NotificationTexts) => Promise<void>} updateNotification Does nothing while the service is stopped.
  * @property {() => Promise<void>} stop Idempotent.
  * @property {(listener: () => void) => () => void} subscribeToStopAction Calls `listener` when the player presses the
  *     notification's Stop action. Returns the function that unsubscribes.

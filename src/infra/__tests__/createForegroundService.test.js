@@ -177,6 +177,34 @@ describe('notification', () => {
     });
 });
 
+describe('updateNotification', () => {
+    const updatedTexts = {...TEXTS, channelName: 'Panel', title: 'Overlay aktif'};
+
+    it('replaces the notification of the running service', async () => {
+        await requestStart(service);
+        await invokeRunner();
+
+        await service.updateNotification(updatedTexts);
+
+        expect(getNotification()).toMatchObject({id: 'overlay', title: 'Overlay aktif'});
+    });
+
+    it('renames the channel', async () => {
+        await requestStart(service);
+        await invokeRunner();
+
+        await service.updateNotification(updatedTexts);
+
+        expect(notifee.createChannel.mock.lastCall[0]).toMatchObject({id: 'overlay', name: 'Panel'});
+    });
+
+    it('does not start a stopped service', async () => {
+        await service.updateNotification(updatedTexts);
+
+        expect(notifee.displayNotification).not.toHaveBeenCalled();
+    });
+});
+
 describe('stop', () => {
     it('ends the headless task', async () => {
         await requestStart(service);

@@ -5,6 +5,7 @@ beforeEach(() => {
     NativeModules.LanecallOverlay = {
         start: jest.fn().mockResolvedValue(null),
         stop: jest.fn().mockResolvedValue(null),
+        setHandleLabel: jest.fn().mockResolvedValue(null),
         closePanel: jest.fn().mockResolvedValue(null),
         canDraw: jest.fn().mockResolvedValue(true),
         openPermissionSettings: jest.fn().mockResolvedValue(null),
@@ -28,6 +29,12 @@ describe('createOverlay', () => {
         const startPromise = createOverlay().start({handleY: 0.3, handleLabel: 'Open Lanecall'});
 
         await expect(startPromise).rejects.toThrow('SYSTEM_ALERT_WINDOW is not granted');
+    });
+
+    it('passes a new handle label to the native module', async () => {
+        await createOverlay().setHandleLabel('Buka panel Lanecall');
+
+        expect(NativeModules.LanecallOverlay.setHandleLabel).toHaveBeenCalledWith('Buka panel Lanecall');
     });
 
     it.each(['stop', 'closePanel', 'canDraw', 'openPermissionSettings'])(

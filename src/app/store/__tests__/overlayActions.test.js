@@ -1,5 +1,5 @@
 import {getAccessStatus} from 'core/overlayAccess';
-import {HOUR_MS} from 'core/time';
+import {HOUR_MS, MINUTE_MS} from 'core/time';
 import {createTestServices, flushPromises, startStore} from 'test/startStore';
 
 const CHECK_INTERVAL_MS = 10000;
@@ -135,6 +135,57 @@ describe('running in the background', () => {
     });
 });
 
+describe('a change of language', () => {
+    beforeEach(async () => {
+        await startApp();
+        await store.actions.startOverlay();
+    });
+
+    function chooseIndonesian() {
+        store.actions.updateSettings({languageOverride: 'id'});
+
+        return flushPromises();
+    }
+
+    it('translates the notification', async () => {
+        await chooseIndonesian();
+
+        expect(services.foregroundService.notificationTexts.title).toBe('Overlay Lanecall aktif');
+    });
+
+    it('translates the handle label', async () => {
+        await chooseIndonesian();
+
+        expect(services.overlay.windows.getState().handleLabel).toBe('Buka panel Lanecall');
+    });
+
+    it("in the phone's settings translates the notification on the return to the app", async () => {
+        services.device.locale = 'in-ID';
+
+        services.appLifecycle.enterForeground();
+        await flushPromises();
+
+        expect(services.foregroundService.notificationTexts.title).toBe('Overlay Lanecall aktif');
+    });
+
+    it('keeps the overlay running when the notification cannot be updated', async () => {
+        jest.spyOn(services.foregroundService, 'updateNotification').mockRejectedValue(new Error('not allowed'));
+
+        await chooseIndonesian();
+
+        expect(store.getState().overlay.runState).toBe('running');
+    });
+
+    it('is the only setting that updates the notification', async () => {
+        const updateSpy = jest.spyOn(services.foregroundService, 'updateNotification');
+
+        store.actions.updateSettings({rankBand: 'low'});
+        await flushPromises();
+
+        expect(updateSpy).not.toHaveBeenCalled();
+    });
+});
+
 describe('an ad', () => {
     beforeEach(() => startApp(25));
 
@@ -142,6 +193,14 @@ describe('an ad', () => {
         await Promise.all([store.actions.watchAd(), store.actions.watchAd()]);
 
         expect(services.adGate.requestCount).toBe(1);
+    });
+
+    it('counts as failed when the ad gate rejects', async () => {
+        jest.spyOn(services.adGate, 'showRewarded').mockRejectedValue(new Error('no fill'));
+
+        await store.actions.watchAd();
+
+        expect(store.getState().toast.type).toBe('adUnavailable');
     });
 
     it('leads to the explainer when the permission is missing', async () => {
@@ -162,5 +221,68 @@ describe('an ad', () => {
         await store.actions.checkOverlay();
 
         expect(getStatusType()).toBe('unlocked');
+    });
+});
+
+describe('an ad without an answer', () => {
+    const AD_TIMEOUT_MS = 2 * MINUTE_MS;
+    let resolveAd;
+
+    beforeEach(async () => {
+        await startApp(25);
+        services.adGate.outcome = new Promise((resolve) => {
+            resolveAd = resolve;
+        });
+        store.actions.watchAd();
+    });
+
+    async function resolveAdAfterTimeout(outcome) {
+        await jest.advanceTimersByTimeAsync(AD_TIMEOUT_MS);
+        resolveAd(outcome);
+        await flushPromises();
+    }
+
+    it('is pending for two minutes', async () => {
+        await jest.advanceTimersByTimeAsync(AD_TIMEOUT_MS - 1);
+
+        expect(store.getState().overlay.isAdPending).toBe(true);
+    });
+
+    it('is reported as failed after two minutes', async () => {
+        await jest.advanceTimersByTimeAsync(AD_TIMEOUT_MS);
+
+        expect(store.getState().toast.type).toBe('adUnavailable');
+    });
+
+    it('allows another ad after two minutes', async () => {
+        await jest.advanceTimersByTimeAsync(AD_TIMEOUT_MS);
+        services.adGate.outcome = 'completed';
+
+        await store.actions.watchAd();
+
+        expect(getStatusType()).toBe('unlocked');
+    });
+
+    it('starts the overlay when it completes later', async () => {
+        await resolveAdAfterTimeout('completed');
+
+        expect(isHandleVisible()).toBe(true);
+    });
+
+    it('leaves the overlay locked when it is skipped later', async () => {
+        await resolveAdAfterTimeout('skipped');
+
+        expect(getStatusType()).toBe('locked');
+    });
+
+    it('leaves a newer ad pending when it fails later', async () => {
+        await jest.advanceTimersByTimeAsync(AD_TIMEOUT_MS);
+        services.adGate.outcome = new Promise(() => {});
+        store.actions.watchAd();
+
+        resolveAd('failed');
+        await flushPromises();
+
+        expect(store.getState().overlay.isAdPending).toBe(true);
     });
 });
