@@ -29,12 +29,24 @@ export function parseId(cell) {
     return cell;
 }
 
-export function parsePositiveInteger(cell) {
-    if (!/^[1-9]\d{0,8}$/.test(cell)) {
-        throw new Error(`expected a positive integer of at most 9 digits, got "${cell}"`);
+export function createIntegerParser(minimum, maximum) {
+    return (cell) => {
+        const value = Number(cell);
+        if (!/^\d+$/.test(cell) || value < minimum || value > maximum) {
+            throw new Error(`expected an integer from ${minimum} to ${maximum}, got "${cell}"`);
+        }
+
+        return value;
+    };
+}
+
+/** Reads an empty cell as false. */
+export function parseBoolean(cell) {
+    if (!/^(yes|true|no|false|)$/i.test(cell)) {
+        throw new Error(`expected yes, no or an empty cell, got "${cell}"`);
     }
 
-    return Number(cell);
+    return /^(yes|true)$/i.test(cell);
 }
 
 export function parseIsoDate(cell) {
@@ -80,8 +92,8 @@ export function createReferenceParser(rows, fileName) {
     };
 }
 
-/** Reads distinct values joined by "|". An empty cell is an empty list. */
-export function createListParser(parseEntry, {minLength = 0} = {}) {
+/** Reads values joined by "|". An empty cell is an empty list. */
+export function createListParser(parseEntry, {minLength = 0, allowsDuplicates = false} = {}) {
     return (cell) => {
         const entries = cell === '' ? [] : cell.split(LIST_SEPARATOR).map((entry) => entry.trim());
         if (entries.length < minLength) {
@@ -89,7 +101,7 @@ export function createListParser(parseEntry, {minLength = 0} = {}) {
         }
 
         const duplicateEntry = entries.find((entry, index) => entries.indexOf(entry) !== index);
-        if (duplicateEntry) {
+        if (duplicateEntry && !allowsDuplicates) {
             throw new Error(`"${duplicateEntry}" is listed twice`);
         }
 

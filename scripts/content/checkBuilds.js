@@ -4,15 +4,9 @@ import {ContentError} from './ContentError';
 // Each is also the category of that lane's blessings.
 const BLESSING_LANES = ['jungle', 'roam'];
 
-function findLaneError({build, hero, blessing, jungleSpellId}) {
+function findLaneError({build, hero, blessing}) {
     if (!hero.lanes.includes(build.lane)) {
         return `heroes.csv does not list lane "${build.lane}" for "${hero.id}"`;
-    }
-    if (build.lane === 'jungle' && build.spellId !== jungleSpellId) {
-        return `lane "jungle" requires spell "${jungleSpellId}", got "${build.spellId}"`;
-    }
-    if (build.lane !== 'jungle' && build.spellId === jungleSpellId) {
-        return `spell "${jungleSpellId}" requires lane "jungle", got "${build.lane}"`;
     }
     if (!blessing && BLESSING_LANES.includes(build.lane)) {
         return `lane "${build.lane}" requires a blessing_id`;
@@ -86,7 +80,7 @@ function checkBuild(build, tables) {
     const blessing = findItem(build.blessingId);
 
     const buildError = [
-        findLaneError({build, hero, blessing, jungleSpellId: tables.metadata.jungleSpellId}),
+        findLaneError({build, hero, blessing}),
         findSlotError(items),
         ...items.map((item, index) => findRepetitionError(item, items.slice(0, index))),
         ...[...items, blessing].filter(Boolean).map((item) => findRestrictionError(item, hero, items)),

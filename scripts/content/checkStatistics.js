@@ -39,7 +39,7 @@ function checkMatchupDirections(matchups) {
 /** Throws a ContentError when rates or hero pairs are inconsistent. Requires a rate in every rank band. */
 export function checkStatistics(tables) {
     RANK_BANDS.forEach((rankBand) => checkPickRateTotal(tables.rates, rankBand));
-    checkDistinctHeroes([...tables.matchups, ...tables.editorialCounters], 'opponentId');
+    checkDistinctHeroes(tables.matchups, 'opponentId');
     checkDistinctHeroes([...tables.synergies, ...tables.editorialSynergies], 'allyId');
     checkMatchupDirections(tables.matchups);
 }

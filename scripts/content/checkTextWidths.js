@@ -23,7 +23,7 @@ export function checkTextWidths(tables) {
         checkWidth(row.reasonEnglish, row.location);
         checkWidth(row.reasonIndonesian, row.location);
     });
-    [...tables.emblems, ...tables.spells].forEach((row) => {
+    [...tables.emblems, ...tables.talents, ...tables.spells].forEach((row) => {
         checkWidth(row.summaryEnglish, row.location);
         checkWidth(row.summaryIndonesian, row.location);
     });

@@ -1,39 +1,40 @@
-const MIN_COUNTER_DELTA_POINTS = 2;
+import {sortByKey} from 'core/sortByKey';
+import {listDurationWinRates} from './measuredTables';
 
-function hasPair(rows, heroId, opponentId) {
-    return rows.some((row) => row.heroId === heroId && row.opponentId === opponentId);
+const MIN_COUNTER_POINTS = 1;
+
+function compileCounterPoints({matchups}, heroId) {
+    const counterMatchups = matchups.filter(
+        (matchup) => matchup.heroId === heroId && matchup.winRateDelta >= MIN_COUNTER_POINTS,
+    );
+
+    return Object.fromEntries(
+        sortByKey(counterMatchups, (matchup) => matchup.opponentId).map((row) => [row.opponentId, row.winRateDelta]),
+    );
 }
 
-/** A measurement decides the direction. Without one, editorial entries in both directions cancel out. */
-function isEditorialCounterAccepted({matchups, editorialCounters}, {heroId, opponentId}) {
-    if (hasPair(matchups, heroId, opponentId)) {
-        return true;
-    }
+function compileSynergies({synergies, editorialSynergies}, heroId) {
+    const allyIds = [...synergies, ...editorialSynergies]
+        .filter((pair) => pair.heroId === heroId || pair.allyId === heroId)
+        .map((pair) => (pair.heroId === heroId ? pair.allyId : pair.heroId));
 
-    return !hasPair(matchups, opponentId, heroId) && !hasPair(editorialCounters, opponentId, heroId);
+    return [...new Set(allyIds)].sort();
 }
 
-function collectRelatedIds(pairs, heroId, relatedField) {
-    const relatedIds = pairs.filter((pair) => pair.heroId === heroId).map((pair) => pair[relatedField]);
-
-    return [...new Set(relatedIds)].sort();
-}
-
-/** Returns the pack's `heroMeta`: each hero's tags, the heroes that it beats, and its symmetric synergies. */
+/** Returns the pack's `heroMeta`. A synergy counts for both of its heroes. */
 export function compileHeroMeta(tables) {
-    const counterPairs = [
-        ...tables.matchups.filter((matchup) => matchup.winRateDelta >= MIN_COUNTER_DELTA_POINTS),
-        ...tables.editorialCounters.filter((pair) => isEditorialCounterAccepted(tables, pair)),
-    ];
-    const synergyPairs = [...tables.synergies, ...tables.editorialSynergies].flatMap((pair) => [
-        pair,
-        {heroId: pair.allyId, allyId: pair.heroId},
-    ]);
+    return tables.heroes.map((hero) => {
+        const counterPoints = compileCounterPoints(tables, hero.id);
+        const durationRow = tables.durations.find((row) => row.heroId === hero.id);
 
-    return tables.heroes.map((hero) => ({
-        heroId: hero.id,
-        tags: hero.tags,
-        counters: collectRelatedIds(counterPairs, hero.id, 'opponentId'),
-        synergies: collectRelatedIds(synergyPairs, hero.id, 'allyId'),
-    }));
+        return {
+            heroId: hero.id,
+            tags: hero.tags,
+            counters: Object.keys(counterPoints),
+            counterPoints,
+            synergies: compileSynergies(tables, hero.id),
+            winRatesByDuration: durationRow && listDurationWinRates(durationRow),
+            patchChange: tables.patchChanges.find((row) => row.heroId === hero.id)?.change,
+        };
+    });
 }

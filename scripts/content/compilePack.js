@@ -2,11 +2,15 @@ import {sortByKey} from 'core/sortByKey';
 import {checkBuilds} from './checkBuilds';
 import {checkCounterOutcomes} from './checkCounterOutcomes';
 import {checkHeroes} from './checkHeroes';
+import {checkLoadouts} from './checkLoadouts';
 import {checkReasons} from './checkReasons';
+import {checkRecipes} from './checkRecipes';
 import {checkStatistics} from './checkStatistics';
-import {compileBaseBuilds, compileCounterRules} from './compileBuilds';
+import {compileBaseBuilds} from './compileBaseBuilds';
+import {compileCounterRules} from './compileCounterRules';
 import {compileHeroMeta} from './compileHeroMeta';
 import {compileTierRows} from './compileTierRows';
+import {DURATION_START_MINUTES} from './measuredTables';
 
 /** Sorts the tables whose order has no meaning, so sorting one in a spreadsheet leaves the pack unchanged. */
 function sortTables(tables) {
@@ -14,6 +18,7 @@ function sortTables(tables) {
         ...tables,
         heroes: sortByKey(tables.heroes, (hero) => hero.id),
         items: sortByKey(tables.items, (item) => item.id),
+        components: sortByKey(tables.components, (component) => component.id),
         archetypes: sortByKey(tables.archetypes, (archetype) => archetype.id),
         builds: sortByKey(tables.builds, (build) => `${build.heroId}/${build.lane}`),
         rates: sortByKey(tables.rates, (rate) => `${rate.heroId}/${rate.rankBand}`),
@@ -31,13 +36,19 @@ function compileHero(row) {
     return {id, names: getLocalizedNames(row), aliases, roles, lanes, damageType, iconKey: id};
 }
 
-function compileItem(row) {
+function compileItem(row, {recipes}) {
     const {id, category, tags, uniquePassive} = row;
+    const {price, componentIds} = recipes.find((recipe) => recipe.itemId === id) ?? {};
 
-    return {id, names: getLocalizedNames(row), category, tags, uniquePassive};
+    return {id, names: getLocalizedNames(row), category, tags, uniquePassive, price, componentIds};
 }
 
-function compileEmblemOrSpell(row) {
+function compileComponent(row) {
+    return {id: row.id, names: getLocalizedNames(row), price: row.price, componentIds: row.componentIds};
+}
+
+/** Compiles an emblem, a talent or a spell. */
+function compileLoadoutOption(row) {
     return {id: row.id, names: getLocalizedNames(row), summary: {en: row.summaryEnglish, id: row.summaryIndonesian}};
 }
 
@@ -51,10 +62,13 @@ function assemblePack(tables) {
         gamePatch,
         jungleSpellId,
         defaultSpellId,
+        durationStartMinutes: DURATION_START_MINUTES,
         heroes: tables.heroes.map(compileHero),
-        items: tables.items.map(compileItem),
-        emblems: tables.emblems.map(compileEmblemOrSpell),
-        spells: tables.spells.map(compileEmblemOrSpell),
+        items: tables.items.map((row) => compileItem(row, tables)),
+        itemComponents: tables.components.map(compileComponent),
+        emblems: tables.emblems.map(compileLoadoutOption),
+        talents: tables.talents.map((row) => ({...compileLoadoutOption(row), tier: row.tier})),
+        spells: tables.spells.map(compileLoadoutOption),
         baseBuilds: compileBaseBuilds(tables),
         counterRules: compileCounterRules(tables),
         heroMeta: compileHeroMeta(tables),
@@ -72,7 +86,9 @@ export function compilePack(tables) {
     checkHeroes(tables);
     checkStatistics(tables);
     checkBuilds(tables);
+    checkLoadouts(tables);
     checkReasons(tables);
+    checkRecipes(tables);
 
     const pack = assemblePack(sortTables(tables));
     checkCounterOutcomes(tables, pack);

@@ -1,9 +1,9 @@
 import {
+    createIntegerParser,
     createListParser,
     createNumberParser,
     parseId,
     parseIsoDate,
-    parsePositiveInteger,
     parseText,
 } from '../cellParsers';
 
@@ -15,8 +15,8 @@ it.each(['08/01/2027', '2027-02-30', '46395', ''])('rejects "%s" as a date', (ce
     expect(() => parseIsoDate(cell)).toThrow('expected a calendar date as YYYY-MM-DD');
 });
 
-it.each(['0', '1.5', '1,000'])('rejects "%s" as a positive integer', (cell) => {
-    expect(() => parsePositiveInteger(cell)).toThrow('expected a positive integer');
+it.each(['0', '1.5', '1,000'])('rejects "%s" as an integer from 1 to 9', (cell) => {
+    expect(() => createIntegerParser(1, 9)(cell)).toThrow('expected an integer from 1 to 9');
 });
 
 it('rejects a display name as an id', () => {

@@ -1,3 +1,4 @@
+import {createSearchIndex} from 'core/search/createSearchIndex';
 import {sortByKey} from 'core/sortByKey';
 import {RANK_BANDS} from './constants';
 
@@ -10,6 +11,7 @@ import {RANK_BANDS} from './constants';
  * @typedef {object} Catalog
  * @property {ContentPack} pack
  * @property {Hero[]} heroes Sorted by name.
+ * @property {import('core/search/createSearchIndex').SearchEntry[]} searchIndex In the order of `heroes`.
  * @property {Map<string, Hero>} heroesById
  * @property {Map<string, Item>} itemsById
  * @property {Map<string, ItemComponent>} componentsById Empty when the pack has no recipes.
@@ -60,9 +62,12 @@ function indexTierRows(pack) {
  * @returns {Catalog}
  */
 export function createCatalog(pack) {
+    const heroes = sortByKey(pack.heroes, (hero) => hero.names.en.toLowerCase());
+
     return {
         pack,
-        heroes: sortByKey(pack.heroes, (hero) => hero.names.en.toLowerCase()),
+        heroes,
+        searchIndex: createSearchIndex(heroes),
         heroesById: indexBy(pack.heroes, 'id'),
         itemsById: indexBy(pack.items, 'id'),
         componentsById: indexBy(pack.itemComponents ?? [], 'id'),

@@ -1,12 +1,5 @@
 import {ContentError} from './ContentError';
 
-// Boots are always a core item, so a rule with this category finds nothing to replace.
-const ADVISORY_CATEGORY = 'movement';
-
-function getLocalizedReason(row) {
-    return {en: row.reasonEnglish, id: row.reasonIndonesian};
-}
-
 /** Prefers the hero's own reason, then the archetype's, then the item's default. */
 function findItemReason({signatureReasons, itemReasons}, build, itemId) {
     const row =
@@ -17,16 +10,15 @@ function findItemReason({signatureReasons, itemReasons}, build, itemId) {
         throw new ContentError(build.location, `item-reasons.csv has no "${itemId}" row for "${build.archetype}"`);
     }
 
-    return getLocalizedReason(row);
+    return {en: row.reasonEnglish, id: row.reasonIndonesian};
 }
 
-function findCounterReason({counterReasons}, rule) {
-    const row = counterReasons.find((reason) => reason.enemyTag === rule.enemyTag && reason.itemId === rule.itemId);
-    if (!row) {
-        throw new ContentError(rule.location, `counter-reasons.csv has no "${rule.itemId}" row for "${rule.enemyTag}"`);
-    }
+function compileLoadout({loadouts}, build) {
+    const {emblemId, talent1, talent2, talent3, spellId, secondSpellId} = loadouts.find(
+        (loadout) => loadout.heroId === build.heroId && loadout.lane === build.lane,
+    );
 
-    return getLocalizedReason(row);
+    return {emblemId, talentIds: talent1 && [talent1, talent2, talent3], spellId, secondSpellId};
 }
 
 /** Returns the pack's `baseBuilds`, grouped by archetype so that repeated reasons fall within gzip's window. */
@@ -37,21 +29,8 @@ export function compileBaseBuilds(tables) {
             heroId: build.heroId,
             lane: build.lane,
             archetype: build.archetype,
-            emblemId: build.emblemId,
-            spellId: build.spellId,
+            ...compileLoadout(tables, build),
             blessingId: build.blessingId,
             items: build.itemIds.map((itemId) => ({itemId, reason: findItemReason(tables, build, itemId)})),
         }));
-}
-
-/** Returns the pack's `counterRules` in table order, which breaks ties between rules. */
-export function compileCounterRules(tables) {
-    return tables.counterRules.map((rule) => ({
-        enemyTag: rule.enemyTag,
-        archetypes: rule.archetypes,
-        itemId: rule.itemId,
-        replacesCategory: rule.replacesCategory ?? ADVISORY_CATEGORY,
-        reason: findCounterReason(tables, rule),
-        weight: rule.weight,
-    }));
 }
