@@ -85,23 +85,6 @@ export function grantUnlock(access) {
     return {...access, unlockedUntil: formatIsoTime(parseTimeMs(access.maxSeenAt) + UNLOCK_DURATION_MS)};
 }
 
-/**
- * Combines a stored value that was read late with what was earned in memory meanwhile.
- *
- * @param {OverlayAccess} storedAccess
- * @param {OverlayAccess} memoryAccess
- * @returns {OverlayAccess}
- */
-export function mergeAccess(storedAccess, memoryAccess) {
-    const isMemoryUnlockLater = parseTimeMs(memoryAccess.unlockedUntil) > parseTimeMs(storedAccess.unlockedUntil);
-
-    return {
-        ...storedAccess,
-        firstOverlayUseAt: storedAccess.firstOverlayUseAt ?? memoryAccess.firstOverlayUseAt,
-        unlockedUntil: isMemoryUnlockLater ? memoryAccess.unlockedUntil : storedAccess.unlockedUntil,
-    };
-}
-
 function findAccessPeriod(access) {
     if (access.firstOverlayUseAt === null) {
         return {type: 'notStarted', remainingMs: TRIAL_DURATION_MS, durationMs: TRIAL_DURATION_MS};
