@@ -1,5 +1,3 @@
-import {getSearchIndex} from './searchIndex';
-
 /** The panel keypad's 24 keys, each listing its initials. Rare initials share a key. */
 export const KEYPAD_KEYS = 'A B C D E F G H I J K L M N O PQ R S T U V WX Y Z'.split(' ');
 
@@ -19,7 +17,5 @@ function findKey(normalizedName) {
  * @returns {import('core/content').Hero[]}
  */
 export function listHeroesForKey({catalog, key}) {
-    return getSearchIndex(catalog)
-        .filter((entry) => findKey(entry.names[0]) === key)
-        .map((entry) => entry.hero);
+    return catalog.searchIndex.filter((entry) => findKey(entry.names[0]) === key).map((entry) => entry.hero);
 }

@@ -1,5 +1,5 @@
 import {LANES} from 'core/content';
-import {indexSlotGroupsByHeroId, isMySlot, listHeroIds, listOpenLanes} from 'core/draft';
+import {indexSlotGroupsByHeroId, inferEnemyLanes, isMySlot, listOpenLanes} from 'core/draft';
 
 /** @import {Catalog, Hero, Lane, RankBand} from 'core/content' */
 /** @import {DraftState, SlotGroup} from 'core/draft' */
@@ -8,18 +8,6 @@ import {indexSlotGroupsByHeroId, isMySlot, listHeroIds, listOpenLanes} from 'cor
 const COVERED_LANE_FACTOR = 0.1;
 const MIN_UNBANNED_SHARE = 0.01;
 const PRIORITIES = {myHeroInLane: 2, myHero: 1, otherHero: 0};
-
-/** Enemy lanes are not entered, so each enemy takes its first free lane, the least flexible hero first. */
-function estimateOpenEnemyLanes(catalog, draft) {
-    return listHeroIds(draft, 'enemies')
-        .map((heroId) => catalog.heroesById.get(heroId).lanes)
-        .sort((first, second) => first.length - second.length)
-        .reduce((openLanes, heroLanes) => {
-            const takenLane = heroLanes.find((lane) => openLanes.includes(lane));
-
-            return openLanes.filter((lane) => lane !== takenLane);
-        }, LANES);
-}
 
 /**
  * Returns the lanes that a slot's hero is expected to play: the slot's own lane, or those its team lacks.
@@ -32,7 +20,9 @@ export function listNeededLanes({catalog, draft, slotGroup, slotIndex}) {
         return [];
     }
     if (slotGroup === 'enemies') {
-        return estimateOpenEnemyLanes(catalog, draft);
+        const enemyLanes = inferEnemyLanes({catalog, draft});
+
+        return LANES.filter((lane) => !enemyLanes.includes(lane));
     }
     const slotLane = draft.allyLanes[slotIndex];
 

@@ -1,64 +1,52 @@
-import measureEditDistance from 'damerau-levenshtein';
-import {getSearchIndex, normalizeText} from './searchIndex';
+import {splitWords} from './createSearchIndex';
+import {matchHeroes} from './matchHeroes';
 
 /** @import {Catalog, Hero, Role} from 'core/content' */
 
-const MIN_SUBSTRING_LENGTH = 2;
-const MIN_TYPO_LENGTH = 3;
-
-/** Best kind of match first. */
-const MATCHERS = [
-    (entry, query) => entry.names.includes(query),
-    (entry, query) => entry.aliases.includes(query),
-    (entry, query) => entry.names.some((name) => name.startsWith(query)),
-    (entry, query) => entry.words.some((word) => word.startsWith(query)),
-    (entry, query) => entry.aliases.some((alias) => alias.startsWith(query)),
-    (entry, query) => query.length >= MIN_SUBSTRING_LENGTH && entry.names.some((name) => name.includes(query)),
-];
-
-function isOneEditAway(query, text) {
-    // One edit leaves the lengths within one, and one of the first two letters among the other text's first two.
-    const isCandidate =
-        Math.abs(query.length - text.length) <= 1 &&
-        (text.slice(0, 2).includes(query[0]) || text.slice(0, 2).includes(query[1]));
-
-    return isCandidate && measureEditDistance(query, text).steps <= 1;
-}
-
-function isPrefixOneEditAway(query, name) {
-    return [query.length, query.length + 1].some((prefixLength) => isOneEditAway(query, name.slice(0, prefixLength)));
-}
-
-const TYPO_MATCHERS = [
-    (entry, query) => entry.names.some((name) => isOneEditAway(query, name)),
-    (entry, query) => entry.names.some((name) => isPrefixOneEditAway(query, name)),
-];
-
-function rankMatches(entries, query, matchers) {
-    const heroesByRank = matchers.map(() => []);
-    entries.forEach((entry) => {
-        const rankIndex = matchers.findIndex((isMatch) => isMatch(entry, query));
-        if (rankIndex !== -1) {
-            heroesByRank[rankIndex].push(entry.hero);
-        }
-    });
-
-    return heroesByRank.flat();
+/**
+ * Returns true when `query` has only spaces and punctuation.
+ *
+ * @param {string} query
+ */
+export function isQueryBlank(query) {
+    return splitWords(query).length === 0;
 }
 
 /**
- * Returns the matching heroes, best match first; for a blank query, all of them by name. A typo is forgiven when
- * nothing matches as typed.
+ * @param {Hero} hero
+ * @param {Role | null} role Null accepts every hero.
+ */
+export function matchesRole(hero, role) {
+    return role === null || hero.roles.includes(role);
+}
+
+/**
+ * Returns the matching heroes, best match first; for a blank query, all of them by name. `role` only filters the
+ * result, so a correct name of another role brings up no typo matches.
  *
  * @param {{catalog: Catalog, query: string, role?: Role | null}} options
  * @returns {Hero[]}
  */
 export function searchHeroes({catalog, query, role = null}) {
-    const entries = getSearchIndex(catalog).filter(({hero}) => role === null || hero.roles.includes(role));
-    const normalizedQuery = normalizeText(query);
-    const heroes = rankMatches(entries, normalizedQuery, MATCHERS);
+    return matchHeroes({catalog, query})
+        .map(({hero}) => hero)
+        .filter((hero) => matchesRole(hero, role));
+}
 
-    return heroes.length === 0 && normalizedQuery.length >= MIN_TYPO_LENGTH
-        ? rankMatches(entries, normalizedQuery, TYPO_MATCHERS)
-        : heroes;
+/**
+ * Returns the hero that the keyboard's Go key chooses: the best match among `listedHeroIds`. There is none for a blank
+ * query, or when that match is no prefix match and a filter hides a better one.
+ *
+ * @param {{catalog: Catalog, query: string, listedHeroIds: string[]}} options
+ * @returns {string | null}
+ */
+export function findSubmittedHeroId({catalog, query, listedHeroIds}) {
+    if (isQueryBlank(query)) {
+        return null;
+    }
+    const matches = matchHeroes({catalog, query});
+    const listedMatch = matches.find(({hero}) => listedHeroIds.includes(hero.id));
+    const isReliable = listedMatch && (listedMatch.isPrefix || listedMatch.rank === matches[0].rank);
+
+    return isReliable ? listedMatch.hero.id : null;
 }
