@@ -4,70 +4,108 @@ import {
     applyLaneFix,
     clearSlot,
     createEmptyDraft,
+    hasNewAlly,
+    moveMarker,
     removeUnknownHeroes,
     resetDraft,
+    revertDraft,
     setHero,
     setLane,
+    setLaneOpponent,
 } from 'core/draft';
+import {indexMyHeroes} from 'core/myHeroes';
 
-const STORAGE_KEY = 'draft';
 const MAX_HISTORY_LENGTH = 200;
 
-/** The undoable actions and `undoDraftChange` return the resulting draft. */
-export function createDraftActions({store, repository, showToast}) {
-    function isCurrentDraft(draft) {
-        return JSON.stringify(draft) === JSON.stringify(store.getState().draft);
+export const INITIAL_DRAFT_STATE = {
+    draft: createEmptyDraft(),
+    /** Earlier drafts as `{draft, isReset}`, oldest first. `isReset` is true when a Reset replaced that draft. */
+    draftHistory: [],
+    /** The lane filter that the player chose, as `{lane}`; null while the default filter applies. */
+    chosenFilter: null,
+};
+
+function areDraftsEqual(first, second) {
+    return JSON.stringify(first) === JSON.stringify(second);
+}
+
+function appendToHistory({draft, draftHistory}, {isReset}) {
+    return [...draftHistory, {draft, isReset}].slice(-MAX_HISTORY_LENGTH);
+}
+
+/** Each action that changes the draft for the player returns the resulting draft. */
+export function createDraftActions({store, bindStoredValue}) {
+    const storedDraft = bindStoredValue({key: 'draft', onLoad: (draft) => adoptDraft(store.getState().catalog, draft)});
+
+    /** The undo history is dropped because it may hold heroes that `catalog` lacks. */
+    function adoptDraft(catalog, draft) {
+        store.setState({catalog, draft: removeUnknownHeroes({catalog, draft}), draftHistory: []});
     }
 
-    /** Applies `changes` to the state, and saves `changes.draft` when it differs from the current one. */
-    function commitChanges(changes) {
-        if (!isCurrentDraft(changes.draft)) {
-            repository.writeValue(STORAGE_KEY, changes.draft).catch(() => showToast('saveFailed'));
-        }
-        store.setState(changes);
+    /** Applies the state changes that `getChanges(state)` returns, and saves the draft. */
+    function commitChanges(getChanges) {
+        storedDraft.applyPlayerChange(() => store.setState(getChanges));
+
+        return store.getState().draft;
     }
 
-    /** Wraps a core function `({catalog, draft, ...options}) => draft` as an action that Undo can revert. */
+    /** Wraps a core function `({catalog, draft, ...options}) => draft` as an action that is one undo step. */
     function createUndoableAction(changeDraft) {
-        return (options) => {
-            const {catalog, draft, draftHistory} = store.getState();
-            const updatedDraft = changeDraft({...options, catalog, draft});
-            if (!isCurrentDraft(updatedDraft)) {
-                commitChanges({draft: updatedDraft, draftHistory: [...draftHistory, draft].slice(-MAX_HISTORY_LENGTH)});
-            }
+        return (options) =>
+            commitChanges((state) => {
+                const draft = changeDraft({...options, catalog: state.catalog, draft: state.draft});
+                if (areDraftsEqual(draft, state.draft)) {
+                    return state;
+                }
 
-            return updatedDraft;
-        };
+                return {
+                    draft,
+                    draftHistory: appendToHistory(state, {isReset: false}),
+                    chosenFilter: hasNewAlly(state.draft, draft) ? null : state.chosenFilter,
+                };
+            });
     }
 
     return {
         setHero: createUndoableAction(setHero),
         clearSlot: createUndoableAction(clearSlot),
         setLane: createUndoableAction(setLane),
-        addPick: createUndoableAction(addPick),
+        moveMarker: createUndoableAction(moveMarker),
+        setMySlot: createUndoableAction(moveMarker),
+        addPick: createUndoableAction((options) => addPick({...options, myHeroes: indexMyHeroes(store.getState())})),
         addBan: createUndoableAction(addBan),
         applyLaneFix: createUndoableAction(applyLaneFix),
-        resetDraft: createUndoableAction(resetDraft),
-        setMySlot: createUndoableAction(({draft, slotIndex}) => ({...draft, myIndex: slotIndex})),
 
-        undoDraftChange() {
-            const {draftHistory} = store.getState();
-            if (draftHistory.length > 0) {
-                commitChanges({draft: draftHistory.at(-1), draftHistory: draftHistory.slice(0, -1)});
-            }
+        // These three record a statement about the match, and are no undo step.
+        setFirstPickGroup: ({firstPickGroup}) => commitChanges(({draft}) => ({draft: {...draft, firstPickGroup}})),
+        setLaneOpponent: ({heroId}) => commitChanges(({draft}) => ({draft: setLaneOpponent({draft, heroId})})),
+        endBans: () => commitChanges(({draft}) => ({draft: {...draft, areBansEnded: true}})),
 
-            return store.getState().draft;
-        },
+        chooseLaneFilter: ({lane}) => store.setState({chosenFilter: {lane}}),
 
-        async loadDraft() {
-            const draft = (await repository.readValueOrNull(STORAGE_KEY)) ?? createEmptyDraft();
-            store.setState(({catalog}) => ({draft: removeUnknownHeroes({catalog, draft})}));
-        },
+        /** Always an undo step, also on an empty draft, so that the history marks where the match begins. */
+        resetDraft: (options) =>
+            commitChanges((state) => ({
+                draft: resetDraft({...options, draft: state.draft}),
+                draftHistory: appendToHistory(state, {isReset: true}),
+                chosenFilter: null,
+            })),
 
-        /** Switches to a new catalog. The undo history is dropped because it may hold heroes that the catalog lacks. */
-        replaceCatalog(catalog) {
-            const draft = removeUnknownHeroes({catalog, draft: store.getState().draft});
-            commitChanges({catalog, draft, draftHistory: []});
-        },
+        undoDraftChange: () =>
+            commitChanges((state) => {
+                if (state.draftHistory.length === 0) {
+                    return state;
+                }
+                const {draft: previousDraft, isReset} = state.draftHistory.at(-1);
+
+                return {
+                    draft: isReset ? previousDraft : revertDraft({draft: state.draft, previousDraft}),
+                    draftHistory: state.draftHistory.slice(0, -1),
+                };
+            }),
+
+        loadDraft: storedDraft.synchronize,
+        replaceCatalog: (catalog) =>
+            storedDraft.applyAutomaticChange(() => adoptDraft(catalog, store.getState().draft)),
     };
 }

@@ -122,6 +122,17 @@ export function isBanPhase(draft) {
 }
 
 /**
+ * Returns true when `draft` has an ally that `previousDraft` lacks.
+ *
+ * @param {DraftState} previousDraft
+ * @param {DraftState} draft
+ * @returns {boolean}
+ */
+export function hasNewAlly(previousDraft, draft) {
+    return listHeroIds(draft, 'allies').some((heroId) => !previousDraft.allies.includes(heroId));
+}
+
+/**
  * Returns the hero in the player's slot, or null while that slot is empty.
  *
  * @param {DraftState} draft

@@ -22,6 +22,7 @@ export {
     createEmptyDraft,
     findEmptySlot,
     getMyHeroId,
+    hasNewAlly,
     indexSlotGroupsByHeroId,
     isBanPhase,
     isDraftEmpty,

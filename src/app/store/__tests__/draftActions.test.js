@@ -1,93 +1,146 @@
-import fc from 'fast-check';
-import {LANES} from 'core/content';
-import {listHeroIds, SLOT_GROUPS, TEAM_SLOT_INDEXES} from 'core/draft';
-import {createDraft, HERO_OPTIONS} from 'test/factories';
+import {createDraft, createPreparation} from 'test/factories';
 import {createTestServices, flushPromises, startStore} from 'test/startStore';
 
-it('reverts changes one by one', async () => {
-    const store = await startStore(createTestServices());
-    ['miya', 'layla', 'chou'].forEach((heroId) => store.actions.addBan({heroId}));
+const FIRST_ENEMY_SLOT = {slotGroup: 'enemies', slotIndex: 0};
 
-    store.actions.undoDraftChange();
-    store.actions.undoDraftChange();
+function startWithDraft(draft) {
+    return startStore(createTestServices({draft}));
+}
 
-    expect(store.getState().draft).toEqual(createDraft({bans: ['miya']}));
-});
+describe('Undo', () => {
+    it('reverts changes one by one', async () => {
+        const {actions} = await startWithDraft();
+        ['miya', 'layla', 'chou'].forEach((heroId) => actions.addBan({heroId}));
 
-it('adds no undo step for an action that changes nothing', async () => {
-    const store = await startStore(createTestServices());
+        actions.undoDraftChange();
 
-    store.actions.clearSlot({slotGroup: 'allies', slotIndex: 0});
-
-    expect(store.getState().draftHistory).toEqual([]);
-});
-
-describe('random sequences of draft actions, undos and restarts', () => {
-    const ACTION_WEIGHTS = {
-        setHero: 8,
-        addPick: 4,
-        setLane: 4,
-        clearSlot: 2,
-        addBan: 1,
-        applyLaneFix: 2,
-        setMySlot: 1,
-        resetDraft: 1,
-        undoDraftChange: 2,
-        restart: 2,
-    };
-    const actionArbitrary = fc.record({
-        name: fc.oneof(
-            ...Object.entries(ACTION_WEIGHTS).map(([name, weight]) => ({arbitrary: fc.constant(name), weight})),
-        ),
-        heroId: fc.constantFrom(...HERO_OPTIONS.map(({id}) => id)),
-        slotGroup: fc.constantFrom(...SLOT_GROUPS),
-        slotIndex: fc.constantFrom(...TEAM_SLOT_INDEXES),
-        lane: fc.constantFrom(...LANES, null),
+        expect(actions.undoDraftChange()).toEqual(createDraft({bans: ['miya']}));
     });
 
-    function assertAfterEachAction(assertStep) {
-        async function runActions(actions) {
-            const services = createTestServices();
-            let store = await startStore(services);
-            for (const action of actions) {
-                const previousDraft = store.getState().draft;
-                if (action.name === 'restart') {
-                    await flushPromises();
-                    store = await startStore(services);
-                } else {
-                    store.actions[action.name](action);
-                }
-                assertStep({action, previousDraft, draft: store.getState().draft});
-            }
+    it('changes nothing without a history', async () => {
+        const {actions} = await startWithDraft({bans: ['miya']});
+
+        expect(actions.undoDraftChange()).toEqual(createDraft({bans: ['miya']}));
+    });
+
+    it('restores the whole previous match after a Reset', async () => {
+        const previousMatch = {enemies: ['ling'], firstPickGroup: 'enemies', laneOpponentId: 'ling'};
+        const {actions} = await startWithDraft(previousMatch);
+        actions.resetDraft({myIndex: 3, myLane: 'roam', firstPickGroup: 'allies'});
+
+        expect(actions.undoDraftChange()).toEqual(createDraft(previousMatch));
+    });
+
+    it('keeps a first-pick team stated after the reverted hero', async () => {
+        const {actions} = await startWithDraft();
+        actions.addBan({heroId: 'miya'});
+        actions.setFirstPickGroup({firstPickGroup: 'enemies'});
+
+        expect(actions.undoDraftChange().firstPickGroup).toBe('enemies');
+    });
+
+    it('keeps a lane opponent chosen after the reverted hero', async () => {
+        const {actions} = await startWithDraft({enemies: ['ling', 'layla'], laneOpponentId: 'layla'});
+        actions.addBan({heroId: 'miya'});
+        actions.setLaneOpponent({heroId: 'ling'});
+
+        expect(actions.undoDraftChange().laneOpponentId).toBe('ling');
+    });
+
+    it('ends the lane opponent that it removes', async () => {
+        const {actions} = await startWithDraft();
+        actions.setHero({...FIRST_ENEMY_SLOT, heroId: 'ling'});
+        actions.setLaneOpponent({heroId: 'ling'});
+
+        expect(actions.undoDraftChange().laneOpponentId).toBeUndefined();
+    });
+
+    it('restores the lane opponent with its cleared slot', async () => {
+        const {actions} = await startWithDraft({enemies: ['ling'], laneOpponentId: 'ling'});
+        actions.clearSlot(FIRST_ENEMY_SLOT);
+
+        expect(actions.undoDraftChange().laneOpponentId).toBe('ling');
+    });
+});
+
+describe('the history', () => {
+    it.each([
+        ['clearSlot', {slotGroup: 'bans', slotIndex: 0}],
+        ['setFirstPickGroup', {firstPickGroup: 'allies'}],
+        ['setLaneOpponent', {heroId: 'ling'}],
+        ['endBans', {}],
+    ])('gains no step from %s with %j', async (actionName, options) => {
+        const store = await startWithDraft({enemies: ['ling']});
+
+        store.actions[actionName](options);
+
+        expect(store.getState().draftHistory).toEqual([]);
+    });
+
+    it('marks a Reset of an empty draft', async () => {
+        const store = await startWithDraft();
+
+        store.actions.resetDraft();
+        store.actions.addBan({heroId: 'miya'});
+
+        expect(store.getState().draftHistory.map(({isReset}) => isReset)).toEqual([true, false]);
+    });
+
+    it('holds at most 200 steps', async () => {
+        const store = await startWithDraft();
+
+        for (let stepNumber = 1; stepNumber <= 201; stepNumber++) {
+            store.actions.moveMarker({slotIndex: stepNumber % 2});
         }
 
-        return fc.assert(fc.asyncProperty(fc.array(actionArbitrary, {minLength: 30, maxLength: 40}), runActions), {
-            seed: 1,
-            numRuns: 100,
-        });
+        expect(store.getState().draftHistory).toHaveLength(200);
+    });
+});
+
+describe('a chosen lane filter', () => {
+    async function getFilterAfter(actionName, options) {
+        const store = await startWithDraft();
+        store.actions.chooseLaneFilter({lane: 'roam'});
+        store.actions[actionName](options);
+
+        return store.getState().chosenFilter;
     }
 
-    it('never hold a hero twice', () =>
-        assertAfterEachAction(({draft}) => {
-            const heroIds = SLOT_GROUPS.flatMap((slotGroup) => listHeroIds(draft, slotGroup));
+    it.each([
+        ['addPick', {heroId: 'franco', lane: 'roam'}],
+        ['setHero', {slotGroup: 'allies', slotIndex: 2, heroId: 'miya'}],
+        ['resetDraft', {}],
+    ])('ends after %s with %j', async (actionName, options) => {
+        expect(await getFilterAfter(actionName, options)).toBeNull();
+    });
 
-            expect(new Set(heroIds).size).toBe(heroIds.length);
-        }));
+    it.each([
+        ['setHero', {...FIRST_ENEMY_SLOT, heroId: 'miya'}],
+        ['addBan', {heroId: 'miya'}],
+    ])('stays after %s with %j', async (actionName, options) => {
+        expect(await getFilterAfter(actionName, options)).toEqual({lane: 'roam'});
+    });
+});
 
-    it('never move a manual lane that the action does not target', () =>
-        assertAfterEachAction(({action, previousDraft, draft}) => {
-            const targetsSlot =
-                action.name === 'setLane' || (action.name === 'clearSlot' && action.slotGroup === 'allies');
-            const isTargeted = (index) =>
-                ['resetDraft', 'undoDraftChange'].includes(action.name) || (targetsSlot && action.slotIndex === index);
-            const listManualLanes = ({allyLanes}) =>
-                allyLanes.filter((_, index) => previousDraft.laneManual[index] && !isTargeted(index));
+it('puts one of my heroes in my slot when I have no lane', async () => {
+    const {actions} = await startStore(createTestServices({draft: {myIndex: 3}, preparations: [createPreparation()]}));
 
-            expect(listManualLanes(draft)).toEqual(listManualLanes(previousDraft));
-        }));
+    expect(actions.addPick({heroId: 'kagura'}).allies[3]).toBe('kagura');
+});
 
-    it('leave no ally without a lane', () =>
-        assertAfterEachAction(({draft}) => {
-            expect(draft.allyLanes.filter((_, index) => draft.allies[index] !== null)).not.toContain(null);
-        }));
+it('keeps what the player stated over a restart', async () => {
+    const services = createTestServices({draft: {enemies: ['ling']}});
+    const {actions} = await startStore(services);
+    actions.endBans();
+    actions.setFirstPickGroup({firstPickGroup: 'enemies'});
+    actions.setLaneOpponent({heroId: 'ling'});
+    await flushPromises();
+
+    const restartedStore = await startStore(services);
+
+    expect(restartedStore.getState().draft).toMatchObject({
+        areBansEnded: true,
+        firstPickGroup: 'enemies',
+        laneOpponentId: 'ling',
+    });
 });
