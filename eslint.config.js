@@ -21,6 +21,23 @@ const NO_ACTIVITY_COMPONENTS = {
     message: 'This API does not work in the overlay window (docs/overlay.md).',
 };
 
+const NO_SCREEN_CODE = {
+    regex: '(^|/)(screenComponents|screens|navigation)(/|$)',
+    message: 'The panel also renders this file, and screen code needs the Activity (docs/overlay.md).',
+};
+const NO_NATIVE_TEXT = {
+    regex: '^react-native$',
+    importNames: ['Text'],
+    message: 'Use Text from app/components, which applies the font scale.',
+};
+const PANEL_LIMITS = [NO_INFRA, NO_NAVIGATION, NO_ACTIVITY_LIBRARIES, NO_ACTIVITY_COMPONENTS, NO_SCREEN_CODE];
+
+const LITERAL_SIZE_SELECTORS = [
+    'Property[key.name=/^(margin|padding|gap$|rowGap|columnGap)/] > Literal[raw=/^[1-9]/]',
+    'Property[key.name=/^margin/] > UnaryExpression > Literal',
+    'JSXAttribute[name.name=/^(size|iconSize)$/] > JSXExpressionContainer > Literal',
+    'JSXAttribute[name.name=/^(size|iconSize)$/] ConditionalExpression > Literal',
+];
 const LITERAL_TEXT_SELECTORS = [
     'JSXText[value=/[a-z]/i]',
     'JSXAttribute[name.name=/(label|title|description|message|note|caption|placeholder)$/i] > Literal',
@@ -58,7 +75,7 @@ module.exports = [
     },
     {
         files: ['src/**'],
-        languageOptions: {globals: {performance: 'readonly', TextEncoder: 'readonly'}},
+        languageOptions: {globals: {TextEncoder: 'readonly'}},
         rules: {'no-restricted-globals': ['error', 'window', 'document', 'navigator', 'localStorage', 'crypto']},
     },
     {
@@ -75,23 +92,27 @@ module.exports = [
                     selector,
                     message: 'Player-facing text belongs in app/i18n.',
                 })),
+                ...LITERAL_SIZE_SELECTORS.map((selector) => ({selector, message: 'Use a token from app/theme.'})),
             ],
         },
     },
+    {files: ['src/app/theme/**'], rules: {'no-restricted-syntax': 'off'}},
     restrictImports(['index.js', 'src/**'], []),
     restrictImports(['src/core/**'], [NO_PLATFORM, NO_INFRA, NO_APP]),
     restrictImports(['src/infra/**'], [NO_APP]),
-    restrictImports(['src/app/**'], [NO_INFRA, NO_NAVIGATION]),
-    restrictImports(['src/app/composition/**'], [NO_NAVIGATION]),
-    restrictImports(['src/app/navigation/**'], [NO_INFRA]),
+    // The panel may import any file of app/ that is not listed below, so these limits are the default.
+    restrictImports(['src/app/**'], [...PANEL_LIMITS, NO_NATIVE_TEXT]),
+    restrictImports(['src/app/components/Text.js'], PANEL_LIMITS),
     restrictImports(
-        ['src/app/overlayPanel/**'],
-        [NO_INFRA, NO_NAVIGATION, NO_ACTIVITY_LIBRARIES, NO_ACTIVITY_COMPONENTS],
+        ['src/app/App.js', 'src/app/{screens,screenComponents}/**'],
+        [NO_INFRA, NO_NAVIGATION, NO_NATIVE_TEXT],
     ),
+    restrictImports(['src/app/composition/**'], [NO_NAVIGATION]),
+    restrictImports(['src/app/navigation/**'], [NO_INFRA, NO_NATIVE_TEXT]),
     {
         files: ['*.js', 'scripts/**', 'benchmarks/**', 'dev/**', 'e2e/**', 'test/**', '**/__tests__/**'],
         languageOptions: {globals: globals.node},
     },
-    {files: ['dev/**', 'e2e/**', 'benchmarks/**'], languageOptions: {globals: globals.browser}},
+    {files: ['dev/**', 'e2e/**', 'scripts/screenshots/**'], languageOptions: {globals: globals.browser}},
     {files: ['test/**'], languageOptions: {globals: globals.jest}},
 ];

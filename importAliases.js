@@ -1,6 +1,6 @@
 const path = require('node:path');
 
-/** One import alias a layer, shared by Babel and ESLint. */
+/** One import alias per layer, shared by Babel and ESLint. */
 module.exports = {
     core: path.join(__dirname, 'src/core'),
     infra: path.join(__dirname, 'src/infra'),

@@ -6,8 +6,7 @@ import {loadFonts} from './preview/loadFonts';
 import {Preview} from './preview/Preview';
 
 const services = createPreviewServices();
-// The interaction benchmark injects a pack past the size limit.
-const store = createAppStore({services, bundledPack: window.injectedPack ?? bundledPack});
+const store = createAppStore({services, bundledPack});
 
 store.actions.startApp();
 loadFonts().then(() =>

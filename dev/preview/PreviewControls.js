@@ -34,7 +34,7 @@ function clearAppData() {
 }
 
 /** Changes the stand-ins. A change to the phone's settings ends with a return to the app, as it does on a phone. */
-export function PreviewControls({services, onChangeGameScreenSize}) {
+export function PreviewControls({services, onChangeGameScreenSize, onChangeFontScale}) {
     const {adGate, overlay, device, clock, appLifecycle} = services;
 
     function setAdOutcome(outcome) {
@@ -68,6 +68,11 @@ export function PreviewControls({services, onChangeGameScreenSize}) {
         <fieldset>
             <legend>Preview controls. Start the overlay in its tab to see the handle above.</legend>
             {renderSelect({label: 'Game screen', options: GAME_SCREEN_SIZES, onChange: onChangeGameScreenSize})}
+            {renderSelect({
+                label: 'Font scale',
+                options: ['1', '0.85', '1.15', '1.3', '2'],
+                onChange: (fontScale) => onChangeFontScale(Number(fontScale)),
+            })}
             {renderSelect({
                 label: 'Ad outcome',
                 options: ['completed', 'skipped', 'failed', 'pending'],

@@ -27,6 +27,11 @@
             div {
                 scrollbar-width: none;
             }
+            /* A phone draws no focus ring after a tap. */
+            #phone input,
+            [aria-modal] * {
+                outline: none;
+            }
             #root {
                 display: flex;
                 flex-wrap: wrap;
@@ -72,11 +77,6 @@
     </head>
     <body>
         <div id="root">Bundling the preview. The first load takes about a minute.</div>
-        <script>
-            const isProduction = new URLSearchParams(location.search).has('production');
-            const bundleScript = document.createElement('script');
-            bundleScript.src = `/dev/previewEntry.bundle?platform=web&dev=${!isProduction}&minify=${isProduction}`;
-            document.body.append(bundleScript);
-        </script>
+        <script src="/dev/previewEntry.bundle?platform=web&dev=true&minify=false" async></script>
     </body>
 </html>

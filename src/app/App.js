@@ -1,24 +1,21 @@
 import {StatusBar, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {useStore} from 'zustand';
-import {Toast} from 'app/components';
+import {FontScaleContext} from 'app/hooks/useFontScale';
 import {RootNavigator} from 'app/navigation/RootNavigator';
-import {PausableStoreProvider} from 'app/store';
+import {Toast} from 'app/screenComponents';
 import {colors} from 'app/theme';
 import {AppProviders} from './AppProviders';
 
-export function App({store}) {
-    const isAppHidden = useStore(store, (state) => state.isAppHidden);
-
+export function App({store, fontScale = 1}) {
     return (
         <GestureHandlerRootView style={styles.root}>
             <StatusBar barStyle="light-content" />
-            <AppProviders store={store}>
-                <PausableStoreProvider isPaused={isAppHidden}>
+            <FontScaleContext value={fontScale}>
+                <AppProviders store={store}>
                     <RootNavigator />
                     <Toast />
-                </PausableStoreProvider>
-            </AppProviders>
+                </AppProviders>
+            </FontScaleContext>
         </GestureHandlerRootView>
     );
 }

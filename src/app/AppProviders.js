@@ -1,20 +1,24 @@
+import {useState} from 'react';
 import {useStore} from 'zustand';
-import {ErrorBoundary} from 'app/components';
+import {createDoubleTapGuard, DoubleTapGuardContext, ErrorBoundary} from 'app/components';
 import {LocalizationProvider} from 'app/i18n';
-import {StoreContext} from 'app/store';
+import {StoreProvider} from 'app/store';
 
-/** What both React surfaces need around them: the store, the language and error recovery. */
+/** What both React surfaces need around them: the store, the language, the double-tap guard and error recovery. */
 export function AppProviders({store, children}) {
     const isLoaded = useStore(store, (state) => state.isLoaded);
+    const [doubleTapGuard] = useState(createDoubleTapGuard);
     if (!isLoaded) {
         return null;
     }
 
     return (
-        <StoreContext value={store}>
+        <StoreProvider store={store}>
             <LocalizationProvider>
-                <ErrorBoundary>{children}</ErrorBoundary>
+                <DoubleTapGuardContext value={doubleTapGuard}>
+                    <ErrorBoundary>{children}</ErrorBoundary>
+                </DoubleTapGuardContext>
             </LocalizationProvider>
-        </StoreContext>
+        </StoreProvider>
     );
 }

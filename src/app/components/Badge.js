@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {colors, layout, radius} from 'app/theme';
+import {colors, iconSizes, layout, radius, spacing} from 'app/theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
 
@@ -9,7 +9,7 @@ export function Badge({icon, label, variant, style}) {
 
     return (
         <View style={[layout.tightRow, styles.badge, styles[variant], style]}>
-            <Icon name={icon} size={13} color={color} />
+            <Icon name={icon} size={iconSizes.sm} color={color} />
             <Text variant="label" color={color} style={layout.shrink}>
                 {label}
             </Text>
@@ -18,7 +18,13 @@ export function Badge({icon, label, variant, style}) {
 }
 
 const styles = StyleSheet.create({
-    badge: {flexShrink: 1, minHeight: 20, paddingHorizontal: 6, paddingVertical: 1, borderRadius: radius.chip},
+    badge: {
+        flexShrink: 1,
+        minHeight: 20,
+        paddingHorizontal: spacing.xs,
+        paddingVertical: spacing.xxs,
+        borderRadius: radius.chip,
+    },
     accent: {backgroundColor: colors.accent},
     conflict: {backgroundColor: colors.conflict},
     outline: {borderWidth: 1, borderColor: colors.outline},

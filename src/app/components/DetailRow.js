@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {colors, layout, spacing} from 'app/theme';
+import {colors, iconSizes, layout, spacing} from 'app/theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -21,7 +21,7 @@ export function DetailRow({
 
     return (
         <Container style={[styles.row, hasDivider && styles.divider, style]} {...controlProps}>
-            {icon && <Icon name={icon} size={22} color={iconColor} />}
+            {icon && <Icon name={icon} size={iconSizes.xl} color={iconColor} />}
             {leading}
             <View style={layout.fill}>
                 <View style={layout.row}>
@@ -42,6 +42,6 @@ export function DetailRow({
 }
 
 const styles = StyleSheet.create({
-    row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 54, paddingVertical: 6},
+    row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 54, paddingVertical: spacing.xs},
     divider: {minHeight: 64, borderBottomWidth: 1, borderBottomColor: colors.divider},
 });

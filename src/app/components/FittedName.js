@@ -1,14 +1,15 @@
 import {StyleSheet} from 'react-native';
 import {Text} from './Text';
 
-/** A one-line name for a narrow box: past `maxLength` characters it drops to the micro size, then ellipsizes. */
+/** A hero's name in a tile or slot: past `maxLength` characters it drops to the micro size, then ellipsizes. */
 export function FittedName({name, variant = 'caption', maxLength = 8, color}) {
     return (
         <Text
+            testID="fitted-name"
             variant={name.length > maxLength ? 'micro' : variant}
             color={color}
             numberOfLines={1}
-            maxFontSizeMultiplier={1}
+            maxFontScale={1}
             style={styles.name}>
             {name}
         </Text>

@@ -1,9 +1,8 @@
-import {memo} from 'react';
 import {Image} from 'react-native';
 import {iconImagesByKind} from 'app/assets/generated';
 
 /** The bundled icon of a hero, item, emblem or spell. An `iconKey` that only a newer pack has gets a fallback. */
-export const GameIcon = memo(function GameIcon({kind, iconKey, size, style}) {
+export function GameIcon({kind, iconKey, size, style}) {
     const images = iconImagesByKind[kind];
 
     return (
@@ -13,4 +12,4 @@ export const GameIcon = memo(function GameIcon({kind, iconKey, size, style}) {
             style={[{width: size, height: size}, style]}
         />
     );
-});
+}

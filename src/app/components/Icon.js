@@ -1,7 +1,6 @@
-import {memo} from 'react';
 import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
-import {colors} from 'app/theme';
+import {colors, iconSizes} from 'app/theme';
 
-export const Icon = memo(function Icon({name, size = 20, color = 'secondary', style}) {
+export function Icon({name, size = iconSizes.lg, color = 'secondary', style}) {
     return <MaterialDesignIcons aria-hidden name={name} size={size} color={colors[color]} style={style} />;
-});
+}

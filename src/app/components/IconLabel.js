@@ -1,25 +1,25 @@
-import {memo} from 'react';
 import {View} from 'react-native';
-import {layout} from 'app/theme';
+import {iconSizes, layout} from 'app/theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
 
-/** One line of text after a small icon. */
-export const IconLabel = memo(function IconLabel({
+/** Text after a small icon. */
+export function IconLabel({
     icon,
     label,
     color = 'secondary',
     iconColor = color,
     variant = 'caption',
-    iconSize = 13,
+    iconSize = iconSizes.sm,
+    maxFontScale,
     style,
 }) {
     return (
         <View style={[layout.tightRow, layout.shrink, style]}>
             <Icon name={icon} size={iconSize} color={iconColor} />
-            <Text variant={variant} color={color} numberOfLines={1} style={layout.shrink}>
+            <Text variant={variant} color={color} maxFontScale={maxFontScale} style={layout.shrink}>
                 {label}
             </Text>
         </View>
     );
-});
+}

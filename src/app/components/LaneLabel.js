@@ -1,5 +1,5 @@
 import {useLocalization} from 'app/i18n';
-import {LANE_ICONS} from 'app/theme';
+import {iconSizes, LANE_ICONS} from 'app/theme';
 import {IconLabel} from './IconLabel';
 
 export function LaneLabel({lane, color = 'ally', style}) {
@@ -8,7 +8,7 @@ export function LaneLabel({lane, color = 'ally', style}) {
     return (
         <IconLabel
             icon={LANE_ICONS[lane]}
-            iconSize={14}
+            iconSize={iconSizes.sm}
             variant="label"
             color={color}
             label={t(`laneTitles.${lane}`)}

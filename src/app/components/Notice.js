@@ -1,12 +1,12 @@
 import {StyleSheet, View} from 'react-native';
-import {addAlpha, colors, layout, radius, spacing} from 'app/theme';
+import {addAlpha, colors, iconSizes, layout, radius, spacing} from 'app/theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
 
 export function Notice({message, style}) {
     return (
         <View role="alert" style={[layout.row, styles.notice, style]}>
-            <Icon name="alert-circle" size={16} color="accent" />
+            <Icon name="alert-circle" size={iconSizes.md} color="accent" />
             <Text variant="caption" style={layout.fill}>
                 {message}
             </Text>

@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
-import {colors, radius, spacing} from 'app/theme';
-import {Icon} from './Icon';
+import {colors, iconSizes, radius, spacing} from 'app/theme';
 import {DetailRow} from './DetailRow';
+import {Icon} from './Icon';
 
 /** A DetailRow that acts as a radio button. */
 export function OptionRow({isSelected, ...rowProps}) {
@@ -14,7 +14,7 @@ export function OptionRow({isSelected, ...rowProps}) {
             {...rowProps}>
             <Icon
                 name={isSelected ? 'check-circle' : 'circle-outline'}
-                size={22}
+                size={iconSizes.xl}
                 color={isSelected ? 'accent' : 'outline'}
             />
         </DetailRow>

@@ -1,7 +1,7 @@
 import {ScrollView, StyleSheet} from 'react-native';
 import {useLocalization} from 'app/i18n';
 import {useActions} from 'app/store';
-import {colors} from 'app/theme';
+import {colors, iconSizes} from 'app/theme';
 import {Button} from './Button';
 import {EmptyState} from './EmptyState';
 import {Icon} from './Icon';
@@ -18,7 +18,7 @@ export function RecoveryView({onRetry}) {
     return (
         <ScrollView style={styles.view} contentContainerStyle={styles.content}>
             <EmptyState
-                illustration={<Icon name="alert-circle-outline" size={48} color="accent" />}
+                illustration={<Icon name="alert-circle-outline" size={iconSizes.illustration} color="accent" />}
                 title={t('recovery.title')}
                 description={t('recovery.description')}>
                 <Button label={t('recovery.retry')} onPress={onRetry} />

@@ -1,19 +1,14 @@
-import {StyleSheet, View} from 'react-native';
-import {PausableStoreProvider} from 'app/store';
+import {Activity} from 'react';
+import {View} from 'react-native';
+import {layout} from 'app/theme';
 
-/**
- * Fills a parent that is as wide as the window. While hidden it lies outside the window and ignores store changes.
- * That keeps its native views, which `display: 'none'` would destroy.
- */
+/** Fills its parent. While hidden, it keeps its state and native views, but runs no effects and ignores the store. */
 export function RetainedView({isHidden, children}) {
     return (
-        <View aria-hidden={isHidden} style={[StyleSheet.absoluteFill, styles.view, isHidden && styles.hidden]}>
-            <PausableStoreProvider isPaused={isHidden}>{children}</PausableStoreProvider>
-        </View>
+        <Activity mode={isHidden ? 'hidden' : 'visible'}>
+            <View aria-hidden={isHidden} style={layout.fill}>
+                {children}
+            </View>
+        </Activity>
     );
 }
-
-const styles = StyleSheet.create({
-    view: {overflow: 'hidden', transform: [{translateX: '0%'}]},
-    hidden: {transform: [{translateX: '-100%'}]},
-});

@@ -11,7 +11,7 @@ export function ScreenHeader({title, onBack, onOpenAbout, children}) {
     return (
         <View style={[layout.tightRow, styles.header]}>
             {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} style={styles.back} />}
-            <Text role="heading" variant="title" numberOfLines={1} style={layout.fill}>
+            <Text role="heading" variant="title" maxFontScale={1} style={layout.fill}>
                 {title}
             </Text>
             {children}

@@ -2,19 +2,29 @@ import {StyleSheet, View} from 'react-native';
 import {layout, spacing} from 'app/theme';
 import {Text} from './Text';
 
-export function SectionHeader({title, note}) {
+/** A heading with an optional `note` and a trailing control. What does not fit beside it moves to a second line. */
+export function SectionHeader({title, note, style, children}) {
     return (
-        <View style={[layout.spreadRow, styles.header]}>
-            <Text role="heading" variant="heading">
+        <View style={[layout.spreadRow, styles.header, style]}>
+            <Text role="heading" variant="heading" style={layout.shrink}>
                 {title}
             </Text>
-            <Text variant="caption" color="muted" numberOfLines={1} style={layout.shrink}>
-                {note}
-            </Text>
+            {note && (
+                <Text variant="caption" color="muted" style={layout.shrink}>
+                    {note}
+                </Text>
+            )}
+            {children}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    header: {gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: 10, paddingBottom: 5},
+    header: {
+        flexWrap: 'wrap',
+        columnGap: spacing.sm,
+        paddingHorizontal: spacing.lg,
+        paddingTop: spacing.sm,
+        paddingBottom: spacing.xs,
+    },
 });

@@ -1,10 +1,10 @@
 import {StyleSheet, View} from 'react-native';
-import {colors, layout, radius, sizes, spacing} from 'app/theme';
+import {colors, iconSizes, layout, radius, sizes, spacing} from 'app/theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-/** A row of exclusive choices. Each of `segments` is `{value, icon, title, subtitle?}`. */
+/** A row of exclusive choices. Each of `segments` is `{value, icon?, title, subtitle?}`. */
 export function SegmentPicker({segments, selectedValue, onSelect}) {
     return (
         <View role="radiogroup" style={styles.picker}>
@@ -19,16 +19,16 @@ export function SegmentPicker({segments, selectedValue, onSelect}) {
                         aria-checked={isSelected}
                         onPress={() => onSelect(value)}
                         style={[layout.tightRow, styles.segment, isSelected && styles.selected]}>
-                        <Icon name={icon} size={17} color={color} />
+                        {icon && <Icon name={icon} size={iconSizes.md} color={color} />}
                         <View>
-                            <Text variant="figure" color={color} maxFontSizeMultiplier={1.1}>
+                            <Text variant="figure" color={color} maxFontScale={1.1}>
                                 {title}
                             </Text>
                             {subtitle && (
                                 <Text
                                     variant="caption"
                                     color={isSelected ? 'onAccent' : 'muted'}
-                                    maxFontSizeMultiplier={1.1}
+                                    maxFontScale={1.1}
                                     style={styles.subtitle}>
                                     {subtitle}
                                 </Text>
@@ -45,11 +45,17 @@ const styles = StyleSheet.create({
     picker: {
         flexDirection: 'row',
         marginHorizontal: spacing.lg,
-        padding: 3,
+        padding: spacing.xs,
         borderRadius: radius.button,
         backgroundColor: colors.raised,
     },
-    segment: {flex: 1, gap: 2, justifyContent: 'center', minHeight: sizes.touchTarget, borderRadius: radius.slot},
+    segment: {
+        flex: 1,
+        gap: spacing.xxs,
+        justifyContent: 'center',
+        minHeight: sizes.touchTarget,
+        borderRadius: radius.slot,
+    },
     selected: {backgroundColor: colors.accent},
-    subtitle: {marginTop: -2},
+    subtitle: {marginTop: -spacing.xxs},
 });

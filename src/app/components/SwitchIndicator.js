@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {colors, radius} from 'app/theme';
+import {colors, radius, spacing} from 'app/theme';
 
 /** The picture of a switch. The row around it is the control. */
 export function SwitchIndicator({isOn}) {
@@ -15,7 +15,7 @@ const styles = StyleSheet.create({
         width: 44,
         height: 26,
         justifyContent: 'center',
-        paddingHorizontal: 2,
+        paddingHorizontal: spacing.xxs,
         borderWidth: 2,
         borderColor: colors.outline,
         borderRadius: radius.pill,

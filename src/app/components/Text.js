@@ -1,22 +1,19 @@
-import {createContext, useContext} from 'react';
-import {Text as NativeText, StyleSheet} from 'react-native';
-import {colors, typography} from 'app/theme';
+import {Text as NativeText} from 'react-native';
+import {useFontScale} from 'app/hooks/useFontScale';
+import {colors, scaleTypography} from 'app/theme';
 
-/** The largest factor by which the phone's font size setting enlarges text. */
-export const MaxFontScaleContext = createContext(1.3);
+/**
+ * `variant` is a typography token and `color` a colour token. The font scale is applied here, because Android's
+ * `maxFontSizeMultiplier` limits the font size but not the line height or the letter spacing.
+ */
+export function Text({variant = 'body', color = 'text', maxFontScale, style, ...textProps}) {
+    const fontScale = useFontScale(maxFontScale);
 
-/** `variant` is a typography token and `color` a colour token. */
-export function Text({variant = 'body', color = 'text', style, ...textProps}) {
     return (
         <NativeText
-            maxFontSizeMultiplier={useContext(MaxFontScaleContext)}
-            style={[variantStyles[variant], colorStyles[color], style]}
+            allowFontScaling={false}
+            style={[scaleTypography(variant, fontScale), {color: colors[color]}, style]}
             {...textProps}
         />
     );
 }
-
-const variantStyles = StyleSheet.create(typography);
-const colorStyles = StyleSheet.create(
-    Object.fromEntries(Object.entries(colors).map(([token, color]) => [token, {color}])),
-);

@@ -8,10 +8,7 @@ const LARGE_SIZE = 24;
 export function TierBadge({tier, size = 18}) {
     return (
         <View style={[layout.center, styles.badge, styles[tier], {width: size, height: size}]}>
-            <Text
-                variant={size >= LARGE_SIZE ? 'heading' : 'tier'}
-                color={LETTER_COLORS[tier]}
-                allowFontScaling={false}>
+            <Text variant={size >= LARGE_SIZE ? 'heading' : 'tier'} color={LETTER_COLORS[tier]} maxFontScale={1}>
                 {tier}
             </Text>
         </View>

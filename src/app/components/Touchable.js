@@ -1,35 +1,19 @@
-import {useId} from 'react';
+import {createContext, useContext, useId} from 'react';
 import {Pressable, StyleSheet} from 'react-native';
 
-const DOUBLE_TAP_INTERVAL_MS = 250;
-const DOUBLE_TAP_DISTANCE = 16;
-
-let previousTap = null;
-
-/**
- * Returns true for the second half of a double tap whose first half put another control under the finger, such as the
- * next suggestion or a hero of the picker that just opened. A press from TalkBack has no position and always counts.
- */
-function isRetargetedDoubleTap(tap) {
-    return (
-        previousTap !== null &&
-        tap.pageX > 0 &&
-        tap.controlId !== previousTap.controlId &&
-        tap.timeMs - previousTap.timeMs < DOUBLE_TAP_INTERVAL_MS &&
-        Math.hypot(tap.pageX - previousTap.pageX, tap.pageY - previousTap.pageY) < DOUBLE_TAP_DISTANCE
-    );
-}
+/** Holds the result of `createDoubleTapGuard`, which all controls of one window share. */
+export const DoubleTapGuardContext = createContext(null);
 
 /** The base of every control: a Pressable with pressed and disabled looks. `onPress` receives no argument. */
 export function Touchable({role = 'button', onPress, disabled = false, isDimmed = disabled, style, ...pressableProps}) {
-    // The label is part of the identity because list rows are reused for other heroes.
+    const acceptTap = useContext(DoubleTapGuardContext);
+    // The label is part of the identity because a control can be reused for another hero.
     const controlId = `${useId()} ${pressableProps['aria-label']}`;
 
     function handlePress(event) {
-        const {pageX, pageY} = event?.nativeEvent ?? {};
-        const tap = {controlId, pageX, pageY, timeMs: performance.now()};
-        if (!isRetargetedDoubleTap(tap)) {
-            previousTap = tap;
+        // `timestamp` is when the finger lifted, however late a busy JavaScript thread handles it. A click has none.
+        const {pageX, pageY, timestamp} = event?.nativeEvent ?? {};
+        if (acceptTap({controlId, pageX, pageY, timeMs: timestamp ?? event?.timeStamp})) {
             onPress();
         }
     }

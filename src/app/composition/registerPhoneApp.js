@@ -1,10 +1,9 @@
 import {AppRegistry} from 'react-native';
-import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
-import {App} from 'app/App';
 import {OverlayPanel} from 'app/overlayPanel/OverlayPanel';
 import {createAppStore} from 'app/store';
 import bundledPack from 'core/data/contentPack.json';
 import appConfig from '../../../app.json';
+import {PhoneApp} from './PhoneApp';
 
 /** The component that the native overlay module renders in the panel window. */
 const PANEL_COMPONENT_NAME = 'LanecallPanel';
@@ -19,10 +18,6 @@ export function registerPhoneApp(services) {
     const store = createAppStore({services, bundledPack});
     store.actions.startApp();
 
-    AppRegistry.registerComponent(appConfig.name, () => () => (
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <App store={store} />
-        </SafeAreaProvider>
-    ));
+    AppRegistry.registerComponent(appConfig.name, () => () => <PhoneApp store={store} />);
     AppRegistry.registerComponent(PANEL_COMPONENT_NAME, () => () => <OverlayPanel store={store} />);
 }

@@ -1,17 +1,23 @@
 const LOCALES_BY_LANGUAGE = {en: 'en-GB', id: 'id-ID'};
-const DECIMAL_SEPARATORS_BY_LANGUAGE = {en: '.', id: ','};
+const SEPARATORS_BY_LANGUAGE = {en: {decimal: '.', thousands: ','}, id: {decimal: ',', thousands: '.'}};
+const THOUSANDS_BOUNDARY = /\B(?=(\d{3})+$)/g;
 
 /** Returns `t` with the functions that turn ids, numbers and dates into text of one language. */
 export function createLocalization({t, language, catalog}) {
     const locale = LOCALES_BY_LANGUAGE[language];
+    const separators = SEPARATORS_BY_LANGUAGE[language];
     const recordsByKind = {
         hero: catalog.heroesById,
         item: catalog.itemsById,
         emblem: catalog.emblemsById,
         spell: catalog.spellsById,
+        talent: catalog.talentsById,
+        component: catalog.componentsById,
     };
     const getName = (kind, id) => recordsByKind[kind].get(id).names[language];
     const getHeroName = (heroId) => getName('hero', heroId);
+    // Not Intl.NumberFormat: on Hermes each call crosses into Java, and every tier list row has three rates.
+    const formatDecimal = (value) => (Math.round(value * 10) / 10).toFixed(1).replace('.', separators.decimal);
 
     return {
         t,
@@ -27,9 +33,10 @@ export function createLocalization({t, language, catalog}) {
                 ? words.join('')
                 : t(`common.${conjunction}`, {first: words.slice(0, -1).join(', '), last: words.at(-1)}),
 
-        // Not Intl.NumberFormat: on Hermes each call crosses into Java, and every tier list row has three rates.
-        formatPercent: (value) =>
-            `${(Math.round(value * 10) / 10).toFixed(1).replace('.', DECIMAL_SEPARATORS_BY_LANGUAGE[language])}%`,
+        formatDecimal,
+        formatPercent: (value) => `${formatDecimal(value)}%`,
+        formatPoints: (points) => `${points < 0 ? '−' : '+'}${formatDecimal(Math.abs(points))}`,
+        formatInteger: (value) => String(value).replace(THOUSANDS_BOUNDARY, separators.thousands),
 
         formatDate: (isoDate) =>
             new Date(isoDate).toLocaleDateString(locale, {

@@ -1,6 +1,6 @@
 import {createInstance} from 'i18next';
-import englishTexts from './en.json';
-import indonesianTexts from './id.json';
+import {englishTexts} from './en';
+import {indonesianTexts} from './id';
 
 export const LANGUAGES = ['en', 'id'];
 

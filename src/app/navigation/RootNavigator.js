@@ -2,38 +2,35 @@ import {DarkTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {RetainedView} from 'app/components';
+import {useAppState} from 'app/store';
 import {colors} from 'app/theme';
 import {PreparationEditorRoute} from './PreparationEditorRoute';
-import {STACK_RENDERERS} from './routeRenderers';
-import {StackScreenLayout} from './StackScreenLayout';
+import {AboutRoute, BuildRoute, CreditsRoute, HeroDetailRoute, HeroPickerRoute} from './stackRoutes';
 import {TabsRoute} from './TabsRoute';
 
 const Stack = createNativeStackNavigator();
 const NAVIGATION_THEME = {...DarkTheme, colors: {...DarkTheme.colors, background: colors.background}};
 
-// A transparent modal leaves the screen under it attached, so returning from the picker needs no layout pass.
-const OPTIONS_BY_ROUTE_NAME = {HeroPicker: {presentation: 'transparentModal'}};
-
-function renderScreenLayout({children}) {
-    return <StackScreenLayout>{children}</StackScreenLayout>;
-}
-
 export function RootNavigator() {
     const insets = useSafeAreaInsets();
     const animation = useReducedMotion() ? 'none' : 'fade';
+    const isAppHidden = useAppState((state) => state.isAppHidden);
+    const renderScreenLayout = ({children}) => <RetainedView isHidden={isAppHidden}>{children}</RetainedView>;
 
     return (
-        <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{enabled: false}}>
-            <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{headerShown: false, animation}}>
+        <NavigationContainer theme={NAVIGATION_THEME}>
+            <Stack.Navigator screenOptions={{headerShown: false, freezeOnBlur: true, animation}}>
                 <Stack.Screen name="Tabs" component={TabsRoute} />
                 <Stack.Group
-                    screenOptions={{contentStyle: {paddingBottom: insets.bottom, backgroundColor: colors.background}}}>
+                    screenLayout={renderScreenLayout}
+                    screenOptions={{contentStyle: {paddingBottom: insets.bottom}}}>
+                    <Stack.Screen name="HeroPicker" component={HeroPickerRoute} />
+                    <Stack.Screen name="Build" component={BuildRoute} />
+                    <Stack.Screen name="HeroDetail" component={HeroDetailRoute} />
                     <Stack.Screen name="PreparationEditor" component={PreparationEditorRoute} />
-                    {Object.entries(STACK_RENDERERS).map(([name, renderRoute]) => (
-                        <Stack.Screen key={name} name={name} options={OPTIONS_BY_ROUTE_NAME[name]}>
-                            {renderRoute}
-                        </Stack.Screen>
-                    ))}
+                    <Stack.Screen name="About" component={AboutRoute} />
+                    <Stack.Screen name="Credits" component={CreditsRoute} />
                 </Stack.Group>
             </Stack.Navigator>
         </NavigationContainer>

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, Text, Touchable} from 'app/components';
 import {useLocalization} from 'app/i18n';
-import {colors, layout, sizes, spacing} from 'app/theme';
+import {colors, iconSizes, layout, sizes, spacing} from 'app/theme';
 
 const TAB_ICONS = {Draft: 'sword-cross', TierList: 'podium', Preparation: 'bookmark-multiple', Overlay: 'dock-right'};
 
@@ -23,7 +23,7 @@ export function TabBar({tabNames, selectedIndex, onSelectTab}) {
                         onPress={() => onSelectTab(tabName)}
                         style={[layout.center, styles.tab]}>
                         {index === selectedIndex && <View style={styles.indicator} />}
-                        <Icon name={TAB_ICONS[tabName]} size={24} color={color} />
+                        <Icon name={TAB_ICONS[tabName]} size={iconSizes.xl} color={color} />
                         <Text variant="label" color={color} numberOfLines={1}>
                             {t(`tabs.${tabName}`)}
                         </Text>

@@ -3,7 +3,7 @@ import {FittedName, GameIcon, Icon, Touchable} from 'app/components';
 import {useSlot} from 'app/hooks/useSlot';
 import {useLocalization} from 'app/i18n';
 import {useActions} from 'app/store';
-import {colors, layout, radius, spacing} from 'app/theme';
+import {colors, iconSizes, layout, radius, spacing} from 'app/theme';
 
 /** A tap removes a ban, or opens the picker for an empty slot. */
 export function BanGridCell({slot, width, iconSize, onOpenPicker}) {
@@ -20,7 +20,7 @@ export function BanGridCell({slot, width, iconSize, onOpenPicker}) {
                 {hero ? <GameIcon kind="hero" iconKey={hero.iconKey} size={iconSize} /> : <Icon name="plus" />}
                 {hero && (
                     <View style={[layout.center, styles.removeMark]}>
-                        <Icon name="close" size={12} color="text" />
+                        <Icon name="close" size={iconSizes.xs} color="text" />
                     </View>
                 )}
             </View>

@@ -1,7 +1,8 @@
 import {ScrollView, StyleSheet} from 'react-native';
-import {SlotCount, Text, UndoButton} from 'app/components';
+import {Text, UndoButton} from 'app/components';
+import {SlotCount} from 'app/components/draft';
 import {useLocalization} from 'app/i18n';
-import {colors, sizes, spacing} from 'app/theme';
+import {colors, gameIconSizes, sizes, spacing} from 'app/theme';
 import {BanGrid} from './BanGrid';
 import {PanelHeader} from './PanelHeader';
 
@@ -20,7 +21,7 @@ export function BansView({router}) {
                 <UndoButton size={sizes.panelTouchTarget} />
             </PanelHeader>
             <ScrollView contentContainerStyle={styles.content}>
-                <BanGrid columnCount={5} iconSize={52} onOpenPicker={router.showPicker} />
+                <BanGrid columnCount={5} iconSize={gameIconSizes.large} onOpenPicker={router.showPicker} />
             </ScrollView>
             <Text variant="caption" color="secondary" style={styles.hint}>
                 {t('panel.bansHint')}

@@ -1,8 +1,9 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {EmptyState, FallbackNotice, GameIcon, LaneLabel, Loadout, Text} from 'app/components';
+import {EmptyState, GameIcon, LaneLabel, Text} from 'app/components';
+import {FallbackNotice, Loadout} from 'app/components/build';
 import {useLocalization} from 'app/i18n';
 import {useCatalog, useMyBuild} from 'app/store';
-import {colors, layout, spacing} from 'app/theme';
+import {colors, gameIconSizes, layout, spacing} from 'app/theme';
 import {BuildViewItem} from './BuildViewItem';
 import {useIsLandscape} from './orientation';
 import {PanelHeader} from './PanelHeader';
@@ -34,14 +35,14 @@ export function BuildView({router}) {
             <ScrollView>
                 {!isLandscape && (
                     <View style={[layout.row, styles.hero]}>
-                        <GameIcon kind="hero" iconKey={heroesById.get(build.heroId).iconKey} size={40} />
+                        <GameIcon kind="hero" iconKey={heroesById.get(build.heroId).iconKey} size={gameIconSizes.row} />
                         <View style={layout.fill}>
                             <Text variant="name">{heroName}</Text>
                             <LaneLabel lane={build.lane} />
                         </View>
                     </View>
                 )}
-                <Loadout build={build} iconSize={40} style={styles.loadout} />
+                <Loadout build={build} iconSize={gameIconSizes.row} style={styles.loadout} />
                 <FallbackNotice build={build} style={styles.notice} />
                 {!isLandscape && (
                     <Text variant="overline" color="secondary" style={styles.buyOrder}>

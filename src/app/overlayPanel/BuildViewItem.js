@@ -1,7 +1,8 @@
 import {StyleSheet, View} from 'react-native';
-import {BlessingChip, BuildItemBadge, GameIcon, Text} from 'app/components';
+import {GameIcon, Text} from 'app/components';
+import {BlessingChip, BuildItemBadge} from 'app/components/build';
 import {useLocalization} from 'app/i18n';
-import {colors, layout, spacing} from 'app/theme';
+import {colors, gameIconSizes, layout, spacing} from 'app/theme';
 import {useIsLandscape} from './orientation';
 
 export function BuildViewItem({build, itemIndex}) {
@@ -15,7 +16,7 @@ export function BuildViewItem({build, itemIndex}) {
                 <Text variant="heading" color="muted" style={styles.position}>
                     {itemIndex + 1}
                 </Text>
-                <GameIcon kind="item" iconKey={item.itemId} size={32} />
+                <GameIcon kind="item" iconKey={item.itemId} size={gameIconSizes.small} />
                 <Text variant={isLandscape ? 'name' : 'label'} style={layout.shrink}>
                     {getName('item', item.itemId)}
                 </Text>
@@ -30,7 +31,7 @@ const styles = StyleSheet.create({
     item: {gap: spacing.xs, paddingHorizontal: spacing.sm, borderBottomWidth: 1, borderBottomColor: colors.divider},
     landscape: {flexDirection: 'row', alignItems: 'center', minHeight: 36},
     portrait: {alignItems: 'flex-start', paddingVertical: spacing.sm},
-    title: {flexGrow: 1, gap: 6, maxWidth: '100%'},
+    title: {flexGrow: 1, gap: spacing.xs, maxWidth: '100%'},
     position: {width: 10},
     landscapeBlessing: {alignSelf: 'center', flexShrink: 1},
 });

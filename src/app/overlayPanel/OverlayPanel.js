@@ -2,7 +2,6 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import {AppProviders} from 'app/AppProviders';
-import {MaxFontScaleContext} from 'app/components';
 import {colors, radius} from 'app/theme';
 import {LandscapeContext} from './orientation';
 import {PanelRouter} from './PanelRouter';
@@ -20,13 +19,11 @@ export function OverlayPanel({store}) {
             testID="overlay-panel"
             onLayout={(event) => setIsLandscape(event.nativeEvent.layout.width >= MIN_LANDSCAPE_WIDTH)}
             style={[styles.panel, isLandscape ? styles.landscape : styles.portrait]}>
-            <MaxFontScaleContext value={1}>
-                <AppProviders store={store}>
-                    <LandscapeContext value={isLandscape}>
-                        <PanelRouter key={panelCloseCount} />
-                    </LandscapeContext>
-                </AppProviders>
-            </MaxFontScaleContext>
+            <AppProviders store={store}>
+                <LandscapeContext value={isLandscape}>
+                    <PanelRouter key={panelCloseCount} />
+                </LandscapeContext>
+            </AppProviders>
         </View>
     );
 }

@@ -1,5 +1,5 @@
 import {ScrollView, StyleSheet} from 'react-native';
-import {ResetConfirmation} from 'app/components';
+import {ResetConfirmation} from 'app/components/draft';
 import {useLocalization} from 'app/i18n';
 import {spacing} from 'app/theme';
 import {PanelHeader} from './PanelHeader';

@@ -1,13 +1,13 @@
 import {StyleSheet} from 'react-native';
 import {IconLabel, Touchable} from 'app/components';
-import {colors, layout, sizes, spacing} from 'app/theme';
+import {colors, iconSizes, layout, sizes, spacing} from 'app/theme';
 
 export function SlotAction({icon, label, onPress}) {
     return (
         <Touchable onPress={onPress} style={styles.action}>
             <IconLabel
                 icon={icon}
-                iconSize={20}
+                iconSize={iconSizes.lg}
                 iconColor="secondary"
                 variant="body"
                 color="text"

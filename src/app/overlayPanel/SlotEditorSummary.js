@@ -1,9 +1,10 @@
 import {StyleSheet, View} from 'react-native';
-import {Badge, GameIcon, Glow, LaneTiles, Text} from 'app/components';
+import {Badge, GameIcon, Glow, Text} from 'app/components';
+import {LaneTiles} from 'app/components/draft';
 import {useSlot} from 'app/hooks/useSlot';
 import {useLocalization} from 'app/i18n';
 import {useDraft} from 'app/store';
-import {layout, spacing} from 'app/theme';
+import {gameIconSizes, layout, spacing} from 'app/theme';
 import {listConflictingAllyIds} from 'core/draft';
 
 /** The slot's hero and, for an ally, its conflict and lane tiles. */
@@ -19,7 +20,7 @@ export function SlotEditorSummary({slot, onSelectLane}) {
         <View style={styles.summary}>
             <Glow slotGroup={slot.slotGroup} style={styles.glow} />
             <View style={[layout.row, layout.wrap]}>
-                {hero && <GameIcon kind="hero" iconKey={hero.iconKey} size={48} />}
+                {hero && <GameIcon kind="hero" iconKey={hero.iconKey} size={gameIconSizes.card} />}
                 <Text variant="title" style={styles.name}>
                     {heroName ?? slotName}
                 </Text>
@@ -47,7 +48,7 @@ export function SlotEditorSummary({slot, onSelectLane}) {
 }
 
 const styles = StyleSheet.create({
-    summary: {gap: 6, padding: spacing.sm, overflow: 'hidden'},
+    summary: {gap: spacing.xs, padding: spacing.sm, overflow: 'hidden'},
     glow: {left: -220, top: -90, width: 460, height: 240},
     name: {flexGrow: 1},
 });

@@ -6,14 +6,5 @@ export {
     usePickSuggestions,
     useUsablePreparations,
 } from './derivedHooks';
-export {PausableStoreProvider} from './PausableStoreProvider';
-export {
-    StoreContext,
-    useActions,
-    useAppState,
-    useCatalog,
-    useDraft,
-    useDraftContext,
-    useMySlot,
-    useRankBand,
-} from './storeHooks';
+export {StoreProvider} from './StoreProvider';
+export {useActions, useAppState, useCatalog, useDraft, useDraftContext, useMySlot, useRankBand} from './storeHooks';

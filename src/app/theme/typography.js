@@ -21,3 +21,15 @@ export const typography = {
     body: {fontFamily: REGULAR, fontSize: 14, lineHeight: 20},
     detail: {fontFamily: REGULAR, fontSize: 13, lineHeight: 17},
 };
+
+/** Returns the style of a `variant` with its size, line height and letter spacing multiplied by `fontScale`. */
+export function scaleTypography(variant, fontScale) {
+    const {fontSize, lineHeight, letterSpacing} = typography[variant];
+
+    return {
+        ...typography[variant],
+        fontSize: fontSize * fontScale,
+        lineHeight: lineHeight * fontScale,
+        letterSpacing: letterSpacing && letterSpacing * fontScale,
+    };
+}

@@ -1,9 +1,8 @@
 import {StyleSheet, View} from 'react-native';
+import {GameIcon, Text} from 'app/components';
 import {useLocalization} from 'app/i18n';
 import {useCatalog} from 'app/store';
-import {colors, layout, radius, spacing} from 'app/theme';
-import {GameIcon} from '../GameIcon';
-import {Text} from '../Text';
+import {colors, gameIconSizes, layout, radius, spacing} from 'app/theme';
 
 /** Shows the build's blessing when `item` is its boots. */
 export function BlessingChip({build, item, style}) {
@@ -15,7 +14,7 @@ export function BlessingChip({build, item, style}) {
 
     return (
         <View style={[layout.tightRow, styles.chip, style]}>
-            <GameIcon kind="item" iconKey={build.blessingId} size={16} />
+            <GameIcon kind="item" iconKey={build.blessingId} size={gameIconSizes.inline} />
             <Text variant="caption" style={layout.shrink}>
                 {t('build.blessing', {name: getName('item', build.blessingId)})}
             </Text>
@@ -28,7 +27,7 @@ const styles = StyleSheet.create({
         alignSelf: 'flex-start',
         maxWidth: '100%',
         paddingHorizontal: spacing.xs,
-        paddingVertical: 2,
+        paddingVertical: spacing.xxs,
         borderRadius: radius.chip,
         backgroundColor: colors.chip,
     },

@@ -1,8 +1,7 @@
 import {StyleSheet} from 'react-native';
+import {Badge, IconLabel} from 'app/components';
 import {useLocalization} from 'app/i18n';
 import {CORE_ITEM_COUNT} from 'core/build';
-import {Badge} from '../Badge';
-import {IconLabel} from '../IconLabel';
 
 /** The Counter badge of a counter item, the Core label of a core item, or nothing. */
 export function BuildItemBadge({item, itemIndex}) {

@@ -1,9 +1,7 @@
 import {StyleSheet, View} from 'react-native';
+import {GameIcon, IconLabel, Text} from 'app/components';
 import {useLocalization} from 'app/i18n';
-import {colors, layout, radius, spacing} from 'app/theme';
-import {GameIcon} from '../GameIcon';
-import {IconLabel} from '../IconLabel';
-import {Text} from '../Text';
+import {colors, gameIconSizes, layout, radius, spacing} from 'app/theme';
 import {BlessingChip} from './BlessingChip';
 import {BuildItemBadge} from './BuildItemBadge';
 
@@ -16,10 +14,10 @@ export function BuildItemCard({build, itemIndex}) {
             accessible
             role="listitem"
             style={[layout.row, styles.card, item.counteredEnemyIds.length > 0 && styles.counterCard]}>
-            <Text variant="heading" color="muted" allowFontScaling={false} style={styles.position}>
+            <Text variant="heading" color="muted" maxFontScale={1} style={styles.position}>
                 {itemIndex + 1}
             </Text>
-            <GameIcon kind="item" iconKey={item.itemId} size={44} />
+            <GameIcon kind="item" iconKey={item.itemId} size={gameIconSizes.card} />
             <View style={styles.lines}>
                 <View style={[layout.spreadRow, styles.titleLine]}>
                     <Text variant="name">{getName('item', item.itemId)}</Text>
@@ -31,7 +29,7 @@ export function BuildItemCard({build, itemIndex}) {
                 {item.replacedItemId !== null && (
                     <View style={layout.tightRow}>
                         <IconLabel icon="swap-horizontal" label={t('build.replaces')} color="muted" />
-                        <GameIcon kind="item" iconKey={item.replacedItemId} size={16} />
+                        <GameIcon kind="item" iconKey={item.replacedItemId} size={gameIconSizes.inline} />
                         <Text variant="caption" color="secondary">
                             {getName('item', item.replacedItemId)}
                         </Text>
@@ -44,9 +42,14 @@ export function BuildItemCard({build, itemIndex}) {
 }
 
 const styles = StyleSheet.create({
-    card: {minHeight: 54, marginHorizontal: spacing.sm, paddingHorizontal: spacing.sm, paddingVertical: 5},
-    counterCard: {marginVertical: 2, paddingVertical: 7, borderRadius: radius.button, backgroundColor: colors.raised},
+    card: {minHeight: 54, marginHorizontal: spacing.sm, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs},
+    counterCard: {
+        marginVertical: spacing.xxs,
+        paddingVertical: spacing.sm,
+        borderRadius: radius.button,
+        backgroundColor: colors.raised,
+    },
     position: {width: 12},
-    lines: {flex: 1, gap: 2},
-    titleLine: {flexWrap: 'wrap', columnGap: spacing.sm, rowGap: 2},
+    lines: {flex: 1, gap: spacing.xxs},
+    titleLine: {flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.xxs},
 });

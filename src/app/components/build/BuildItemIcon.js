@@ -1,7 +1,6 @@
 import {StyleSheet, View} from 'react-native';
-import {colors, layout, radius} from 'app/theme';
-import {GameIcon} from '../GameIcon';
-import {Icon} from '../Icon';
+import {GameIcon, Icon} from 'app/components';
+import {colors, iconSizes, layout, radius} from 'app/theme';
 
 /** An item of a build strip, marked when it is a counter. It shrinks below `size` in a narrow row. */
 export function BuildItemIcon({item, size = 28}) {
@@ -10,7 +9,7 @@ export function BuildItemIcon({item, size = 28}) {
             <GameIcon kind="item" iconKey={item.itemId} size="100%" />
             {item.counteredEnemyIds.length > 0 && (
                 <View style={[layout.center, styles.counterMark]}>
-                    <Icon name="lightning-bolt" size={10} color="onAccent" />
+                    <Icon name="lightning-bolt" size={iconSizes.xs} color="onAccent" />
                 </View>
             )}
         </View>

@@ -1,5 +1,5 @@
+import {Notice} from 'app/components';
 import {useLocalization} from 'app/i18n';
-import {Notice} from '../Notice';
 
 /** Says that a build uses the items of another lane. Renders nothing for any other build. */
 export function FallbackNotice({build, style}) {

@@ -1,8 +1,7 @@
 import {StyleSheet, View} from 'react-native';
+import {GameIcon, Text} from 'app/components';
 import {useLocalization} from 'app/i18n';
 import {colors, layout, spacing} from 'app/theme';
-import {GameIcon} from '../GameIcon';
-import {Text} from '../Text';
 import {PreparedNote} from './PreparedNote';
 
 /** A build's emblem and spell: side by side, or stacked in a narrow parent. */

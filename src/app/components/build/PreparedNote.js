@@ -1,8 +1,11 @@
+import {IconLabel} from 'app/components';
 import {useLocalization} from 'app/i18n';
-import {IconLabel} from '../IconLabel';
+import {iconSizes} from 'app/theme';
 
 export function PreparedNote() {
     const {t} = useLocalization();
 
-    return <IconLabel icon="bookmark" iconSize={11} label={t('build.prepared')} variant="micro" color="accent" />;
+    return (
+        <IconLabel icon="bookmark" iconSize={iconSizes.xs} label={t('build.prepared')} variant="micro" color="accent" />
+    );
 }

@@ -1,11 +1,9 @@
 import {StyleSheet, View} from 'react-native';
+import {Icon, Text, Touchable} from 'app/components';
 import {useLocalization} from 'app/i18n';
 import {useActions, useDraftContext} from 'app/store';
-import {colors, layout, radius, spacing} from 'app/theme';
+import {colors, iconSizes, layout, radius, spacing} from 'app/theme';
 import {findLaneFix} from 'core/draft';
-import {Icon} from '../Icon';
-import {Text} from '../Text';
-import {Touchable} from '../Touchable';
 
 /** Names the lanes of `conflicts`. A tap applies the fix, or calls `onEditLane(slotIndex)` when there is none. */
 export function ConflictBanner({conflicts, onEditLane, style}) {
@@ -23,7 +21,7 @@ export function ConflictBanner({conflicts, onEditLane, style}) {
             onPress={moves.length > 0 ? applyLaneFix : () => onEditLane(slotIndexes.at(-1))}
             style={[layout.spreadRow, styles.banner, style]}>
             <View style={[layout.tightRow, layout.shrink]}>
-                <Icon name="alert" size={18} color="text" />
+                <Icon name="alert" size={iconSizes.lg} color="text" />
                 <Text variant="heading" style={layout.shrink}>
                     {t('conflict.title', {count: conflicts.length, lanes: laneNames})}
                 </Text>
@@ -47,8 +45,8 @@ const styles = StyleSheet.create({
     banner: {
         flexWrap: 'wrap',
         alignContent: 'center',
-        gap: 2,
-        padding: 3,
+        gap: spacing.xxs,
+        padding: spacing.xs,
         paddingLeft: spacing.sm,
         backgroundColor: colors.conflict,
     },

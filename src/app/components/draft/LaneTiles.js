@@ -1,13 +1,10 @@
 import {StyleSheet, View} from 'react-native';
+import {FittedName, Icon, Text, Touchable} from 'app/components';
 import {useLocalization} from 'app/i18n';
 import {useDraft} from 'app/store';
 import {colors, LANE_ICONS, layout, radius, spacing} from 'app/theme';
 import {LANES} from 'core/content';
 import {getDefaultPickLane} from 'core/draft';
-import {FittedName} from '../FittedName';
-import {Icon} from '../Icon';
-import {Text} from '../Text';
-import {Touchable} from '../Touchable';
 
 /** The five lanes, each with the ally that holds it. `selectedNote` replaces that note on the selected tile. */
 export function LaneTiles({selectedLane, selectedNote, onSelectLane}) {

@@ -1,10 +1,9 @@
 import {StyleSheet, View} from 'react-native';
+import {Button, Text} from 'app/components';
 import {useLocalization} from 'app/i18n';
 import {useActions, useDraft} from 'app/store';
 import {layout, SLOT_GROUP_COLORS, spacing} from 'app/theme';
 import {listHeroIds} from 'core/draft';
-import {Button} from '../Button';
-import {Text} from '../Text';
 
 /** What Reset clears, and its two buttons. Both call `onClose`. */
 export function ResetConfirmation({onClose}) {

@@ -1,6 +1,6 @@
+import {Text} from 'app/components';
 import {useAppState} from 'app/store';
 import {listHeroIds} from 'core/draft';
-import {Text} from '../Text';
 
 /** Shows how many slots of a group are filled, such as "3/5". */
 export function SlotCount({slotGroup, variant = 'caption', color}) {

@@ -1,8 +1,7 @@
 import {StyleSheet, View} from 'react-native';
-import {addAlpha, colors, layout, radius, SLOT_GROUP_COLORS} from 'app/theme';
-import {FittedName} from '../FittedName';
-import {HeroCard} from '../hero/HeroCard';
-import {Icon} from '../Icon';
+import {FittedName, Icon} from 'app/components';
+import {HeroCard} from 'app/components/hero';
+import {addAlpha, colors, iconSizes, layout, radius, SLOT_GROUP_COLORS} from 'app/theme';
 
 const PLATE_COLORS = {allies: 'allyPlate', enemies: 'enemyPlate'};
 
@@ -18,7 +17,7 @@ export function TeamSlotContent({hero, slotGroup, isMine, emptyLabel, isCompact 
             ) : (
                 <View style={[styles.empty, {borderColor: addAlpha(colors[labelColor], 0.35)}]}>
                     <View style={[layout.fill, layout.center]}>
-                        <Icon name="plus" size={isCompact ? 20 : 24} color={labelColor} />
+                        <Icon name="plus" size={isCompact ? iconSizes.lg : iconSizes.xl} color={labelColor} />
                     </View>
                     {!isCompact && (
                         <View

@@ -1,8 +1,7 @@
 import {StyleSheet, View} from 'react-native';
+import {FittedName, GameIcon} from 'app/components';
 import {useLocalization} from 'app/i18n';
-import {colors, layout, radius} from 'app/theme';
-import {FittedName} from '../FittedName';
-import {GameIcon} from '../GameIcon';
+import {colors, layout, radius, spacing} from 'app/theme';
 
 /** Fills its parent with a hero's cropped icon above a name plate. `plateColor` is a colour token. */
 export function HeroCard({hero, plateColor, isCompact = false}) {
@@ -31,6 +30,6 @@ const styles = StyleSheet.create({
     card: {flex: 1, overflow: 'hidden', borderRadius: radius.slot},
     iconFrame: {flex: 1, overflow: 'hidden'},
     icon: {position: 'absolute', width: '116%', aspectRatio: 1},
-    plate: {paddingHorizontal: 1},
+    plate: {paddingHorizontal: spacing.xxs},
     tallPlate: {height: 20},
 });

@@ -1,12 +1,8 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {FittedName, GameIcon, Icon, Text, Touchable} from 'app/components';
 import {useLocalization} from 'app/i18n';
-import {addAlpha, colors, layout, radius, SLOT_GROUP_ICONS} from 'app/theme';
-import {FittedName} from '../FittedName';
-import {GameIcon} from '../GameIcon';
-import {Icon} from '../Icon';
-import {Text} from '../Text';
-import {Touchable} from '../Touchable';
+import {addAlpha, colors, iconSizes, layout, radius, SLOT_GROUP_ICONS, spacing} from 'app/theme';
 
 /** A hero's icon above its name. With a `usedGroup`, the cell is greyed out, labelled and disabled. */
 export const HeroCell = memo(function HeroCell({hero, usedGroup, iconSize = 56, onSelect, style}) {
@@ -25,7 +21,7 @@ export const HeroCell = memo(function HeroCell({hero, usedGroup, iconSize = 56, 
             <FittedName name={name} color={usedGroup ? 'muted' : 'text'} />
             {usedGroup && (
                 <View style={[layout.center, styles.usedCover, {width: iconSize, height: iconSize}]}>
-                    <Icon name={SLOT_GROUP_ICONS[usedGroup]} size={16} />
+                    <Icon name={SLOT_GROUP_ICONS[usedGroup]} size={iconSizes.md} />
                     <Text variant="micro" color="secondary">
                         {usedLabel}
                     </Text>
@@ -36,7 +32,7 @@ export const HeroCell = memo(function HeroCell({hero, usedGroup, iconSize = 56, 
 });
 
 const styles = StyleSheet.create({
-    cell: {alignItems: 'center', gap: 2},
+    cell: {alignItems: 'center', gap: spacing.xxs},
     usedCover: {
         position: 'absolute',
         top: 0,

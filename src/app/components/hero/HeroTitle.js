@@ -1,8 +1,7 @@
 import {StyleSheet, View} from 'react-native';
+import {GameIcon, Text} from 'app/components';
 import {useLocalization} from 'app/i18n';
 import {spacing} from 'app/theme';
-import {GameIcon} from '../GameIcon';
-import {Text} from '../Text';
 
 const MAX_DISPLAY_NAME_LENGTH = 10;
 
@@ -19,7 +18,7 @@ export function HeroTitle({hero, iconSize = 88, children}) {
                     role="heading"
                     variant="display"
                     numberOfLines={1}
-                    allowFontScaling={false}
+                    maxFontScale={1}
                     style={name.length > MAX_DISPLAY_NAME_LENGTH && styles.longName}>
                     {name}
                 </Text>
@@ -33,7 +32,7 @@ const styles = StyleSheet.create({
     title: {
         flexDirection: 'row',
         alignItems: 'center',
-        gap: 14,
+        gap: spacing.md,
         paddingHorizontal: spacing.lg,
         paddingBottom: spacing.md,
     },

@@ -1,6 +1,10 @@
-import englishTexts from '../en.json';
-import indonesianTexts from '../id.json';
+import fs from 'node:fs';
+import path from 'node:path';
+import {englishTexts} from '../en';
+import {indonesianTexts} from '../id';
 import {selectDeviceLanguage} from '../translator';
+
+const PLURAL_SUFFIX = /_(one|other)$/;
 
 function listEntries(texts, keyPrefix = '') {
     return Object.entries(texts).flatMap(([key, value]) =>
@@ -8,16 +12,34 @@ function listEntries(texts, keyPrefix = '') {
     );
 }
 
-it('has the same keys in both languages', () => {
-    const listKeys = (texts) => listEntries(texts).map(([key]) => key);
+/** Maps each key, without its plural suffix, to the placeholders of its last form. */
+function indexPlaceholders(texts) {
+    return Object.fromEntries(
+        listEntries(texts).map(([key, text]) => [
+            key.replace(PLURAL_SUFFIX, ''),
+            (text.match(/{{\w+}}/g) ?? []).sort(),
+        ]),
+    );
+}
 
-    expect(listKeys(indonesianTexts)).toEqual(listKeys(englishTexts));
+it('has each key with the same placeholders in both languages', () => {
+    expect(indexPlaceholders(indonesianTexts)).toEqual(indexPlaceholders(englishTexts));
 });
 
-it('has the same placeholders in both languages', () => {
-    const listPlaceholders = (texts) => listEntries(texts).map(([key, text]) => [key, text.match(/{{\w+}}/g)?.sort()]);
+// Without Intl.PluralRules, i18next asks for "_one" in every language. With it, Indonesian always asks for "_other".
+// Both fall back to the bare key.
+it('has no plural suffix in Indonesian', () => {
+    expect(listEntries(indonesianTexts).filter(([key]) => PLURAL_SUFFIX.test(key))).toEqual([]);
+});
 
-    expect(listPlaceholders(indonesianTexts)).toEqual(listPlaceholders(englishTexts));
+it('defines each top-level key in one file', () => {
+    const textDirectory = path.join(__dirname, '../en');
+    const topLevelKeys = fs
+        .readdirSync(textDirectory)
+        .filter((fileName) => fileName.endsWith('.json'))
+        .flatMap((fileName) => Object.keys(require(path.join(textDirectory, fileName))));
+
+    expect(topLevelKeys.sort()).toEqual(Object.keys(englishTexts).sort());
 });
 
 it('keeps game terms in English in the Indonesian texts', () => {

@@ -1,5 +1,6 @@
 import {IconLabel} from 'app/components';
 import {useLocalization} from 'app/i18n';
+import {iconSizes} from 'app/theme';
 
 export function CounteredEnemies({build}) {
     const {t, joinHeroNames} = useLocalization();
@@ -9,7 +10,7 @@ export function CounteredEnemies({build}) {
         enemyIds.length > 0 && (
             <IconLabel
                 icon="lightning-bolt"
-                iconSize={11}
+                iconSize={iconSizes.xs}
                 variant="micro"
                 color="accent"
                 label={t('build.counters', {heroes: joinHeroNames(enemyIds)})}

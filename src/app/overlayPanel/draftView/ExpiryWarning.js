@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import {Text} from 'app/components';
 import {useLocalization} from 'app/i18n';
 import {useAccessStatus} from 'app/store';
-import {colors, radius} from 'app/theme';
+import {colors, radius, spacing} from 'app/theme';
 
 /** Shows the time left once access is about to expire, and `fallback` before that. */
 export function ExpiryWarning({fallback = null}) {
@@ -20,5 +20,11 @@ export function ExpiryWarning({fallback = null}) {
 }
 
 const styles = StyleSheet.create({
-    warning: {margin: 2, padding: 2, textAlign: 'center', borderRadius: radius.chip, backgroundColor: colors.accent},
+    warning: {
+        margin: spacing.xxs,
+        padding: spacing.xxs,
+        textAlign: 'center',
+        borderRadius: radius.chip,
+        backgroundColor: colors.accent,
+    },
 });

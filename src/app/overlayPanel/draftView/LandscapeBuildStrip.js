@@ -1,7 +1,8 @@
 import {StyleSheet, View} from 'react-native';
-import {BuildItemIcon, FittedName, GameIcon, Icon, PreparedNote} from 'app/components';
+import {FittedName, GameIcon, Icon} from 'app/components';
+import {BuildItemIcon, PreparedNote} from 'app/components/build';
 import {useLocalization} from 'app/i18n';
-import {layout, spacing} from 'app/theme';
+import {gameIconSizes, iconSizes, layout, spacing} from 'app/theme';
 import {CounteredEnemies} from './CounteredEnemies';
 import {VerticalLabel} from './VerticalLabel';
 
@@ -13,8 +14,8 @@ export function LandscapeBuildStrip({build}) {
             <VerticalLabel label={t('build.title')} color="secondary" />
             <View style={styles.lines}>
                 <View style={[layout.row, styles.icons]}>
-                    <GameIcon kind="emblem" iconKey={build.emblemId} size={26} />
-                    <GameIcon kind="spell" iconKey={build.spellId} size={26} />
+                    <GameIcon kind="emblem" iconKey={build.emblemId} size={gameIconSizes.strip} />
+                    <GameIcon kind="spell" iconKey={build.spellId} size={gameIconSizes.strip} />
                     <View style={styles.spellName}>
                         <FittedName name={getName('spell', build.spellId)} variant="label" maxLength={7} />
                     </View>
@@ -27,14 +28,14 @@ export function LandscapeBuildStrip({build}) {
                     <CounteredEnemies build={build} />
                 </View>
             </View>
-            <Icon name="chevron-right" size={16} />
+            <Icon name="chevron-right" size={iconSizes.md} />
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    lines: {flex: 1, paddingTop: spacing.xs, paddingLeft: 2},
-    icons: {gap: 2},
-    spellName: {flexGrow: 1, marginRight: 2},
+    lines: {flex: 1, paddingTop: spacing.xs, paddingLeft: spacing.xxs},
+    icons: {gap: spacing.xxs},
+    spellName: {flexGrow: 1, marginRight: spacing.xxs},
     notes: {gap: spacing.sm},
 });

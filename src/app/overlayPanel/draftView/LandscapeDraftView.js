@@ -55,8 +55,8 @@ const styles = StyleSheet.create({
     view: {flex: 1, flexDirection: 'row'},
     allyGlow: {left: -200, top: -50, width: 420, height: 150},
     enemyGlow: {right: -160, top: 20, width: 420, height: 140},
-    teams: {gap: 3, paddingTop: spacing.xs, paddingBottom: 3, paddingRight: 6},
-    teamRow: {flexDirection: 'row', gap: 3},
+    teams: {gap: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.xs, paddingRight: spacing.xs},
+    teamRow: {flexDirection: 'row', gap: spacing.xs},
     suggestions: {flexDirection: 'row'},
     // Covers the columns' header row, so nothing moves when a conflict appears.
     banner: {position: 'absolute', top: 0, left: 0, right: 0, flexWrap: 'nowrap', minHeight: 30},

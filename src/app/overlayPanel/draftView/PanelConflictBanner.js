@@ -1,4 +1,4 @@
-import {ConflictBanner} from 'app/components';
+import {ConflictBanner} from 'app/components/draft';
 import {useDraft} from 'app/store';
 import {findLaneConflicts} from 'core/draft';
 

@@ -1,10 +1,11 @@
 import {StyleSheet, View} from 'react-native';
-import {Icon, TeamSlotContent, Text, Touchable} from 'app/components';
+import {Icon, Text, Touchable} from 'app/components';
+import {TeamSlotContent} from 'app/components/draft';
 import {useAllyLane} from 'app/hooks/useAllyLane';
 import {useSlot} from 'app/hooks/useSlot';
 import {useLocalization} from 'app/i18n';
 import {useActions} from 'app/store';
-import {colors, LANE_ICONS, layout, radius} from 'app/theme';
+import {colors, iconSizes, LANE_ICONS, layout, radius, spacing} from 'app/theme';
 
 /** A tap opens the picker, or the editor of a filled slot. A long press opens the editor, or clears a filled slot. */
 export function PanelSlot({slot, router, style}) {
@@ -28,7 +29,7 @@ export function PanelSlot({slot, router, style}) {
             )}
             {hasLane && (
                 <View style={[layout.center, styles.laneMark, hasConflict && styles.conflictMark]}>
-                    <Icon name={hasConflict ? 'alert' : LANE_ICONS[lane]} size={12} color="text" />
+                    <Icon name={hasConflict ? 'alert' : LANE_ICONS[lane]} size={iconSizes.xs} color="text" />
                 </View>
             )}
         </Touchable>
@@ -41,7 +42,7 @@ const styles = StyleSheet.create({
         position: 'absolute',
         top: 0,
         left: 0,
-        paddingHorizontal: 3,
+        paddingHorizontal: spacing.xs,
         textTransform: 'uppercase',
         borderTopLeftRadius: radius.slot,
         borderBottomRightRadius: radius.chip,

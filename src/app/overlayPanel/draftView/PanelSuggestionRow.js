@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {FittedName, GameIcon, Icon, Text, TierBadge, Touchable} from 'app/components';
 import {useLocalization} from 'app/i18n';
 import {useCatalog} from 'app/store';
-import {colors, layout, radius, sizes} from 'app/theme';
+import {colors, gameIconSizes, iconSizes, layout, radius, sizes, spacing} from 'app/theme';
 
 export function PanelSuggestionRow({suggestion, action, describeSuggestion, onSelectHero}) {
     const localization = useLocalization();
@@ -16,14 +16,14 @@ export function PanelSuggestionRow({suggestion, action, describeSuggestion, onSe
             aria-label={`${action.label} ${heroName}. ${summary}`}
             onPress={() => onSelectHero(heroId)}
             style={[layout.row, styles.row]}>
-            <GameIcon kind="hero" iconKey={iconKey} size={32} />
-            <Icon name={action.icon} size={15} color={action.color} style={styles.actionMark} />
+            <GameIcon kind="hero" iconKey={iconKey} size={gameIconSizes.small} />
+            <Icon name={action.icon} size={iconSizes.sm} color={action.color} style={styles.actionMark} />
             <View style={layout.fill}>
                 <View style={layout.tightRow}>
                     <Text variant="label" numberOfLines={1} style={layout.shrink}>
                         {heroName}
                     </Text>
-                    <TierBadge tier={tierRow.tier} size={15} />
+                    <TierBadge tier={tierRow.tier} size={iconSizes.sm} />
                 </View>
                 <FittedName name={summary} maxLength={19} color="secondary" />
             </View>
@@ -32,7 +32,7 @@ export function PanelSuggestionRow({suggestion, action, describeSuggestion, onSe
 }
 
 const styles = StyleSheet.create({
-    row: {height: sizes.panelTouchTarget, paddingRight: 2},
+    row: {height: sizes.panelTouchTarget, paddingRight: spacing.xxs},
     actionMark: {
         position: 'absolute',
         left: 21,

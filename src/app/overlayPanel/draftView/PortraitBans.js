@@ -1,8 +1,9 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Icon, IconLabel, SlotCount, Touchable} from 'app/components';
+import {Icon, IconLabel, Touchable} from 'app/components';
+import {SlotCount} from 'app/components/draft';
 import {useLocalization} from 'app/i18n';
-import {layout, sizes, spacing} from 'app/theme';
+import {gameIconSizes, layout, sizes, spacing} from 'app/theme';
 import {BanGrid} from '../BanGrid';
 
 export function PortraitBans({router}) {
@@ -21,7 +22,7 @@ export function PortraitBans({router}) {
                 </View>
                 <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
             </Touchable>
-            {isExpanded && <BanGrid columnCount={3} iconSize={40} onOpenPicker={router.showPicker} />}
+            {isExpanded && <BanGrid columnCount={3} iconSize={gameIconSizes.row} onOpenPicker={router.showPicker} />}
         </>
     );
 }

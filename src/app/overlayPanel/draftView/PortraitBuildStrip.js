@@ -1,7 +1,8 @@
 import {StyleSheet, View} from 'react-native';
-import {BuildItemIcon, GameIcon, Icon, PreparedNote, Text} from 'app/components';
+import {GameIcon, Icon, Text} from 'app/components';
+import {BuildItemIcon, PreparedNote} from 'app/components/build';
 import {useLocalization} from 'app/i18n';
-import {colors, layout, spacing} from 'app/theme';
+import {colors, iconSizes, layout, spacing} from 'app/theme';
 import {CounteredEnemies} from './CounteredEnemies';
 
 const ICON_SIZE = 31;
@@ -33,7 +34,7 @@ export function PortraitBuildStrip({build}) {
                     </View>
                     <CounteredEnemies build={build} />
                 </View>
-                <Icon name="chevron-right" size={16} style={styles.arrow} />
+                <Icon name="chevron-right" size={iconSizes.md} style={styles.arrow} />
             </View>
         </View>
     );
@@ -41,7 +42,7 @@ export function PortraitBuildStrip({build}) {
 
 const styles = StyleSheet.create({
     strip: {gap: spacing.xs, padding: spacing.sm},
-    row: {gap: 2},
+    row: {gap: spacing.xxs},
     arrow: {marginRight: -spacing.sm},
-    divider: {alignSelf: 'stretch', width: 1, marginVertical: -2, backgroundColor: colors.outline},
+    divider: {alignSelf: 'stretch', width: 1, marginVertical: -spacing.xxs, backgroundColor: colors.outline},
 });

@@ -1,8 +1,9 @@
 import {StyleSheet, View} from 'react-native';
-import {IconLabel, SlotCount, Text, Touchable} from 'app/components';
+import {IconLabel, Text, Touchable} from 'app/components';
+import {SlotCount} from 'app/components/draft';
 import {useLocalization} from 'app/i18n';
 import {useMySlot} from 'app/store';
-import {layout, SLOT_GROUP_COLORS, spacing} from 'app/theme';
+import {iconSizes, layout, SLOT_GROUP_COLORS, spacing} from 'app/theme';
 import {TEAM_SLOT_INDEXES} from 'core/draft';
 import {PanelSlot} from './PanelSlot';
 
@@ -28,7 +29,7 @@ export function PortraitTeam({slotGroup, router}) {
                     onPress={() => router.showSlotEditor(mySlot)}
                     style={[layout.center, styles.cell]}>
                     {teamLabel}
-                    <IconLabel icon="pencil" iconSize={10} variant="micro" label={t('panel.lanes')} />
+                    <IconLabel icon="pencil" iconSize={iconSizes.xs} variant="micro" label={t('panel.lanes')} />
                 </Touchable>
             ) : (
                 <View style={[layout.center, styles.cell]}>{teamLabel}</View>
@@ -41,6 +42,6 @@ export function PortraitTeam({slotGroup, router}) {
 }
 
 const styles = StyleSheet.create({
-    grid: {gap: 3, padding: spacing.xs},
+    grid: {gap: spacing.xs, padding: spacing.xs},
     cell: {flexGrow: 1, width: '30%'},
 });

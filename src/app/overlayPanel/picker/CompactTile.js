@@ -1,6 +1,8 @@
 import {StyleSheet} from 'react-native';
-import {HeroCard, Touchable} from 'app/components';
+import {Touchable} from 'app/components';
+import {HeroCard} from 'app/components/hero';
 import {useLocalization} from 'app/i18n';
+import {spacing} from 'app/theme';
 
 export function CompactTile({hero, usedGroup, onSelect, style}) {
     const {getPackText} = useLocalization();
@@ -17,5 +19,5 @@ export function CompactTile({hero, usedGroup, onSelect, style}) {
 }
 
 const styles = StyleSheet.create({
-    tile: {height: 47, paddingBottom: 3},
+    tile: {height: 47, paddingBottom: spacing.xs},
 });

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
-import {SlotCount, Text, Touchable} from 'app/components';
+import {Text, Touchable} from 'app/components';
+import {SlotCount} from 'app/components/draft';
 import {useLocalization} from 'app/i18n';
 import {useDraft} from 'app/store';
 import {colors, layout, sizes} from 'app/theme';

@@ -1,5 +1,6 @@
 import {StyleSheet} from 'react-native';
-import {HeroCell} from 'app/components';
+import {HeroCell} from 'app/components/hero';
+import {gameIconSizes} from 'app/theme';
 import {useIsLandscape} from '../orientation';
 import {CompactTile} from './CompactTile';
 
@@ -10,18 +11,18 @@ export function PickerTile({tileCount, ...tileProps}) {
     const isLandscape = useIsLandscape();
 
     if (!isLandscape) {
-        return <HeroCell iconSize={40} style={styles.portrait} {...tileProps} />;
+        return <HeroCell iconSize={gameIconSizes.row} style={styles.portrait} {...tileProps} />;
     }
 
     return tileCount > MAX_LARGE_TILE_COUNT ? (
         <CompactTile style={styles.landscape} {...tileProps} />
     ) : (
-        <HeroCell iconSize={46} style={[styles.landscape, styles.large]} {...tileProps} />
+        <HeroCell iconSize={gameIconSizes.card} style={[styles.landscape, styles.large]} {...tileProps} />
     );
 }
 
 const styles = StyleSheet.create({
-    landscape: {width: '16.6%', paddingHorizontal: 1.5},
+    landscape: {width: '16.6%', paddingHorizontal: spacing.xxs},
     large: {height: 70},
     portrait: {width: '33.3%', height: 64},
 });

@@ -1,6 +1,7 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {DetailRow, Glow, Icon, Logo, Screen, ScreenHeader, Text} from 'app/components';
+import {DetailRow, Glow, Icon, Logo, ScreenHeader, Text} from 'app/components';
 import {useLocalization} from 'app/i18n';
+import {Screen} from 'app/screenComponents';
 import {useAppState, useCatalog} from 'app/store';
 import {colors, layout, spacing} from 'app/theme';
 import {LanguageSetting} from './LanguageSetting';
@@ -59,7 +60,7 @@ const styles = StyleSheet.create({
     allyGlow: {left: -220, top: -10, width: 480, height: 330},
     enemyGlow: {right: -220, top: -10, width: 480, height: 330},
     brand: {paddingTop: spacing.lg, paddingBottom: spacing.xl},
-    appName: {marginTop: 10},
-    disclaimer: {gap: 6, padding: spacing.lg, backgroundColor: colors.surface},
+    appName: {marginTop: spacing.sm},
+    disclaimer: {gap: spacing.xs, padding: spacing.lg, backgroundColor: colors.surface},
     rows: {paddingHorizontal: spacing.lg, paddingVertical: spacing.sm},
 });

@@ -1,6 +1,7 @@
 import {ScrollView, StyleSheet} from 'react-native';
-import {DetailRow, Screen, ScreenHeader} from 'app/components';
+import {DetailRow, ScreenHeader} from 'app/components';
 import {useLocalization} from 'app/i18n';
+import {Screen} from 'app/screenComponents';
 import {spacing} from 'app/theme';
 
 const ICONS_BY_TOPIC = {

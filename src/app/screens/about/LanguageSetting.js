@@ -1,7 +1,8 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {DetailRow, Icon, OptionRow, Sheet} from 'app/components';
+import {DetailRow, Icon, OptionRow} from 'app/components';
 import {LANGUAGES, selectDeviceLanguage, useLocalization} from 'app/i18n';
+import {Sheet} from 'app/screenComponents';
 import {useActions, useAppState} from 'app/store';
 
 export function LanguageSetting() {

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {Badge, GameIcon, SectionHeader, Text} from 'app/components';
 import {useLocalization} from 'app/i18n';
-import {colors, layout, spacing} from 'app/theme';
+import {colors, gameIconSizes, layout, spacing} from 'app/theme';
 
 export function AlsoConsider({items}) {
     const {t, getName, getPackText, joinHeroNames} = useLocalization();
@@ -11,7 +11,7 @@ export function AlsoConsider({items}) {
             <SectionHeader title={t('build.alsoConsider')} note={t('build.alsoConsiderNote')} />
             {items.map(({itemId, reason, counteredEnemyIds}) => (
                 <View key={itemId} accessible style={[layout.row, styles.row]}>
-                    <GameIcon kind="item" iconKey={itemId} size={32} />
+                    <GameIcon kind="item" iconKey={itemId} size={gameIconSizes.small} />
                     <View style={layout.fill}>
                         <View style={[layout.spreadRow, styles.titleLine]}>
                             <Text variant="label">{getName('item', itemId)}</Text>
@@ -33,6 +33,6 @@ export function AlsoConsider({items}) {
 
 const styles = StyleSheet.create({
     section: {flexGrow: 1, marginTop: spacing.xs, paddingBottom: spacing.xs, backgroundColor: colors.surface},
-    row: {gap: 10, paddingHorizontal: spacing.lg, paddingVertical: 3},
+    row: {gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs},
     titleLine: {gap: spacing.sm},
 });

@@ -1,9 +1,10 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {HeroBanner, Icon, IconLabel, LaneLabel, LaneSheet, ScreenHeader, Touchable} from 'app/components';
+import {Icon, IconLabel, LaneLabel, ScreenHeader, Touchable} from 'app/components';
 import {useLocalization} from 'app/i18n';
+import {HeroBanner, LaneSheet} from 'app/screenComponents';
 import {useCatalog} from 'app/store';
-import {colors, layout, radius, spacing} from 'app/theme';
+import {colors, iconSizes, layout, radius, spacing} from 'app/theme';
 
 export function BuildBanner({build, slotIndex, onBack, onChangeHero}) {
     const {t} = useLocalization();
@@ -15,7 +16,7 @@ export function BuildBanner({build, slotIndex, onBack, onChangeHero}) {
             <Touchable hitSlop={6} onPress={onChangeHero} style={styles.changeHero}>
                 <IconLabel
                     icon="swap-horizontal"
-                    iconSize={16}
+                    iconSize={iconSizes.md}
                     variant="label"
                     color="text"
                     label={t('slot.changeHero')}
@@ -28,7 +29,7 @@ export function BuildBanner({build, slotIndex, onBack, onChangeHero}) {
         <HeroBanner hero={hero} header={header}>
             <Touchable hitSlop={9} onPress={() => setIsLaneSheetOpen(true)} style={[layout.tightRow, styles.laneChip]}>
                 <LaneLabel lane={build.lane} color="text" />
-                <Icon name="menu-down" size={16} color="text" />
+                <Icon name="menu-down" size={iconSizes.md} color="text" />
             </Touchable>
             {isLaneSheetOpen && <LaneSheet slotIndex={slotIndex} onClose={() => setIsLaneSheetOpen(false)} />}
         </HeroBanner>

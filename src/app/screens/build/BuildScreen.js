@@ -1,15 +1,8 @@
 import {ScrollView, StyleSheet} from 'react-native';
-import {
-    BuildItemList,
-    Button,
-    EmptyState,
-    FallbackNotice,
-    Loadout,
-    Screen,
-    ScreenHeader,
-    SectionHeader,
-} from 'app/components';
+import {Button, EmptyState, ScreenHeader, SectionHeader} from 'app/components';
+import {FallbackNotice, Loadout} from 'app/components/build';
 import {useLocalization} from 'app/i18n';
+import {BuildItemList, Screen} from 'app/screenComponents';
 import {useMyBuild, useMySlot} from 'app/store';
 import {spacing} from 'app/theme';
 import {AlsoConsider} from './AlsoConsider';

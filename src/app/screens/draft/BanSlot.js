@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {GameIcon, Icon, Text} from 'app/components';
 import {useSlot} from 'app/hooks/useSlot';
-import {colors, layout, radius} from 'app/theme';
+import {colors, iconSizes, layout, radius, spacing} from 'app/theme';
 import {SlotButton} from './SlotButton';
 
 const SLOT_HEIGHT = 24;
@@ -26,13 +26,13 @@ export function BanSlot({slotIndex, onOpenPicker}) {
                             variant="micro"
                             color="secondary"
                             numberOfLines={2}
-                            allowFontScaling={false}
+                            maxFontScale={1}
                             style={[styles.name, heroName.includes(' ') && styles.wrappingName]}>
                             {heroName}
                         </Text>
                     </>
                 ) : (
-                    <Icon name="plus" size={14} color="muted" />
+                    <Icon name="plus" size={iconSizes.sm} color="muted" />
                 )}
             </View>
         </SlotButton>
@@ -40,7 +40,7 @@ export function BanSlot({slotIndex, onOpenPicker}) {
 }
 
 const styles = StyleSheet.create({
-    target: {flex: 1, paddingVertical: 3},
+    target: {flex: 1, paddingVertical: spacing.xs},
     slot: {
         flexDirection: 'row',
         height: SLOT_HEIGHT,
@@ -50,6 +50,6 @@ const styles = StyleSheet.create({
     },
     // The icon gives up width to a long one-word name.
     iconFrame: {flexShrink: 1, width: 21, height: SLOT_HEIGHT, overflow: 'hidden', opacity: 0.7},
-    name: {flexGrow: 1, flexShrink: 0, paddingHorizontal: 1, lineHeight: 12, textAlign: 'center'},
+    name: {flexGrow: 1, flexShrink: 0, paddingHorizontal: spacing.xxs, lineHeight: 12, textAlign: 'center'},
     wrappingName: {flexBasis: 36},
 });

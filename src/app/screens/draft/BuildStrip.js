@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {Icon, IconLabel, Touchable} from 'app/components';
 import {useLocalization} from 'app/i18n';
 import {useAppState, useMyBuild, useMySlot} from 'app/store';
-import {colors, layout, radius, sizes, spacing} from 'app/theme';
+import {colors, iconSizes, layout, radius, sizes, spacing} from 'app/theme';
 import {isDraftEmpty} from 'core/draft';
 import {BuildStripContent} from './BuildStripContent';
 import {FirstRunHint} from './FirstRunHint';
@@ -28,7 +28,7 @@ export function BuildStrip({onOpenPicker, onOpenBuild}) {
                     ) : (
                         <IconLabel
                             icon="account-plus-outline"
-                            iconSize={22}
+                            iconSize={iconSizes.xl}
                             iconColor="accent"
                             variant="label"
                             color="text"
@@ -48,8 +48,8 @@ const styles = StyleSheet.create({
     lowerHalf: {position: 'absolute', top: '50%', bottom: 0, left: 0, right: 0, backgroundColor: colors.surface},
     strip: {
         minHeight: sizes.touchTarget,
-        paddingLeft: 10,
-        paddingRight: 2,
+        paddingLeft: spacing.sm,
+        paddingRight: spacing.xxs,
         borderRadius: radius.button,
         backgroundColor: colors.raised,
     },

@@ -1,7 +1,8 @@
 import {StyleSheet, View} from 'react-native';
-import {BuildItemIcon, FittedName, GameIcon} from 'app/components';
+import {FittedName, GameIcon} from 'app/components';
+import {BuildItemIcon} from 'app/components/build';
 import {useLocalization} from 'app/i18n';
-import {colors, layout} from 'app/theme';
+import {colors, gameIconSizes, layout, spacing} from 'app/theme';
 
 export function BuildStripContent({build}) {
     const {getName, getHeroName} = useLocalization();
@@ -13,8 +14,8 @@ export function BuildStripContent({build}) {
                 <FittedName name={getName('spell', build.spellId)} color={build.isPrepared ? 'accent' : 'secondary'} />
             </View>
             <View style={[layout.row, styles.icons]}>
-                <GameIcon kind="emblem" iconKey={build.emblemId} size={26} />
-                <GameIcon kind="spell" iconKey={build.spellId} size={26} />
+                <GameIcon kind="emblem" iconKey={build.emblemId} size={gameIconSizes.strip} />
+                <GameIcon kind="spell" iconKey={build.spellId} size={gameIconSizes.strip} />
                 <View style={styles.divider} />
                 {build.items.map((item, index) => (
                     <BuildItemIcon key={index} item={item} />
@@ -26,6 +27,6 @@ export function BuildStripContent({build}) {
 
 const styles = StyleSheet.create({
     names: {flexGrow: 1, width: 58},
-    icons: {flexShrink: 1, gap: 2},
-    divider: {width: 1, height: 20, marginHorizontal: 2, backgroundColor: colors.outline},
+    icons: {flexShrink: 1, gap: spacing.xxs},
+    divider: {width: 1, height: 20, marginHorizontal: spacing.xxs, backgroundColor: colors.outline},
 });

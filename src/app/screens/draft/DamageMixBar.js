@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {colors, radius} from 'app/theme';
+import {colors, radius, spacing} from 'app/theme';
 
 export function DamageMixBar({physicalPercent, style}) {
     return (
@@ -11,7 +11,7 @@ export function DamageMixBar({physicalPercent, style}) {
 }
 
 const styles = StyleSheet.create({
-    bar: {flexDirection: 'row', gap: 2, height: 6},
+    bar: {flexDirection: 'row', gap: spacing.xxs, height: 6},
     physical: {borderRadius: radius.pill, backgroundColor: colors.physical},
     magic: {borderRadius: radius.pill, backgroundColor: colors.magic},
 });

@@ -1,19 +1,11 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {
-    AboutButton,
-    Icon,
-    Logo,
-    ResetButton,
-    ResetConfirmation,
-    Sheet,
-    Text,
-    Touchable,
-    UndoButton,
-} from 'app/components';
+import {AboutButton, Icon, Logo, ResetButton, Text, Touchable, UndoButton} from 'app/components';
+import {ResetConfirmation} from 'app/components/draft';
 import {useLocalization} from 'app/i18n';
+import {Sheet} from 'app/screenComponents';
 import {useRankBand} from 'app/store';
-import {colors, layout, radius, RANK_BAND_ICONS, sizes, spacing} from 'app/theme';
+import {colors, iconSizes, layout, radius, RANK_BAND_ICONS, sizes, spacing} from 'app/theme';
 import {RankSheet} from './RankSheet';
 
 export function DraftHeader({onOpenAbout}) {
@@ -30,7 +22,7 @@ export function DraftHeader({onOpenAbout}) {
                 <View style={styles.logo}>
                     <Logo width={23} />
                 </View>
-                <Text role="heading" variant="title" allowFontScaling={false}>
+                <Text role="heading" variant="title" maxFontScale={1}>
                     {t('common.appName')}
                 </Text>
             </View>
@@ -39,14 +31,14 @@ export function DraftHeader({onOpenAbout}) {
                 hitSlop={5}
                 onPress={() => setOpenSheet('rank')}
                 style={[layout.tightRow, styles.rankChip]}>
-                <Icon name={RANK_BAND_ICONS[rankBand]} size={16} />
+                <Icon name={RANK_BAND_ICONS[rankBand]} size={iconSizes.md} />
                 <View>
                     <Text variant="label">{bandName}</Text>
                     <Text variant="micro" color="secondary" style={styles.gameRank}>
                         {gameRankName}
                     </Text>
                 </View>
-                <Icon name="menu-down" size={16} />
+                <Icon name="menu-down" size={iconSizes.md} />
             </Touchable>
             <UndoButton caption={t('common.undo')} />
             <ResetButton caption={t('common.reset')} onPress={() => setOpenSheet('reset')} />
@@ -67,10 +59,10 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         minHeight: sizes.bar,
         paddingLeft: spacing.md,
-        paddingRight: 2,
+        paddingRight: spacing.xxs,
     },
     // On a narrow screen the name wraps onto a hidden second line, which leaves the logo.
-    brand: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 5, height: 28, overflow: 'hidden'},
+    brand: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, height: 28, overflow: 'hidden'},
     logo: {height: 28, justifyContent: 'center'},
     rankChip: {
         minHeight: 34,
@@ -80,5 +72,5 @@ const styles = StyleSheet.create({
         borderRadius: radius.pill,
         backgroundColor: colors.chip,
     },
-    gameRank: {marginTop: -3},
+    gameRank: {marginTop: -spacing.xs},
 });

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {Glow, LaneSheet, Screen} from 'app/components';
+import {Glow} from 'app/components';
+import {LaneSheet, Screen} from 'app/screenComponents';
 import {spacing} from 'app/theme';
 import {TEAM_SIZE, TEAM_SLOT_INDEXES} from 'core/draft';
 import {BanSlot} from './BanSlot';

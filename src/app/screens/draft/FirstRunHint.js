@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {Icon, IconButton, Text} from 'app/components';
 import {useLocalization} from 'app/i18n';
 import {useActions} from 'app/store';
-import {colors, layout, radius} from 'app/theme';
+import {colors, iconSizes, layout, radius, spacing} from 'app/theme';
 
 export function FirstRunHint() {
     const {t} = useLocalization();
@@ -10,7 +10,7 @@ export function FirstRunHint() {
 
     return (
         <View style={[layout.row, styles.hint]}>
-            <Icon name="gesture-tap" size={24} color="onAccent" />
+            <Icon name="gesture-tap" size={iconSizes.xl} color="onAccent" />
             <View style={styles.lines}>
                 <Text variant="label" color="onAccent">
                     {t('draft.hintTitle')}
@@ -30,6 +30,6 @@ export function FirstRunHint() {
 }
 
 const styles = StyleSheet.create({
-    hint: {paddingLeft: 10, borderRadius: radius.button, backgroundColor: colors.accent},
-    lines: {flex: 1, paddingVertical: 6},
+    hint: {paddingLeft: spacing.sm, borderRadius: radius.button, backgroundColor: colors.accent},
+    lines: {flex: 1, paddingVertical: spacing.xs},
 });

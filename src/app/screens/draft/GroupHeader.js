@@ -1,7 +1,8 @@
 import {StyleSheet, View} from 'react-native';
-import {Icon, SlotCount, Text} from 'app/components';
+import {Icon, Text} from 'app/components';
+import {SlotCount} from 'app/components/draft';
 import {useLocalization} from 'app/i18n';
-import {layout, SLOT_GROUP_COLORS, spacing} from 'app/theme';
+import {iconSizes, layout, SLOT_GROUP_COLORS, spacing} from 'app/theme';
 
 export function GroupHeader({slotGroup, children}) {
     const {t} = useLocalization();
@@ -10,7 +11,7 @@ export function GroupHeader({slotGroup, children}) {
     return (
         <View style={[layout.spreadRow, isBans ? styles.bansHeader : styles.teamHeader]}>
             <View accessible role="heading" style={layout.tightRow}>
-                {isBans && <Icon name="cancel" size={13} />}
+                {isBans && <Icon name="cancel" size={iconSizes.sm} />}
                 <Text variant={isBans ? 'overline' : 'heading'} color={SLOT_GROUP_COLORS[slotGroup]}>
                     {t(`draft.groups.${slotGroup}`)}
                 </Text>

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Icon, Text, Touchable} from 'app/components';
 import {useAllyLane} from 'app/hooks/useAllyLane';
 import {useLocalization} from 'app/i18n';
-import {addAlpha, colors, LANE_ICONS, layout, radius, spacing} from 'app/theme';
+import {addAlpha, colors, iconSizes, LANE_ICONS, layout, radius, spacing} from 'app/theme';
 
 const CHIP_HEIGHT = 24;
 
@@ -24,18 +24,18 @@ export const LaneChip = memo(function LaneChip({slotIndex, onEditLane}) {
                 {lane && (
                     <Icon
                         name={hasConflict ? 'alert' : LANE_ICONS[lane]}
-                        size={13}
+                        size={iconSizes.sm}
                         color={hasConflict ? 'text' : 'ally'}
                     />
                 )}
                 <Text
                     variant={lane ? 'label' : 'caption'}
                     color={lane ? 'text' : 'secondary'}
-                    allowFontScaling={false}
+                    maxFontScale={1}
                     style={styles.label}>
                     {laneName ?? t('lane.label')}
                 </Text>
-                <Icon name="menu-down" size={12} color={hasConflict ? 'text' : 'secondary'} />
+                <Icon name="menu-down" size={iconSizes.xs} color={hasConflict ? 'text' : 'secondary'} />
             </View>
         </Touchable>
     );
@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
     target: {flex: 1, paddingVertical: spacing.xs},
     // On a narrow screen the arrow wraps onto a hidden second line.
     chip: {flexDirection: 'row', flexWrap: 'wrap', height: CHIP_HEIGHT, overflow: 'hidden', borderRadius: radius.chip},
-    label: {marginLeft: 2, lineHeight: CHIP_HEIGHT},
+    label: {marginLeft: spacing.xxs, lineHeight: CHIP_HEIGHT},
     assigned: {backgroundColor: addAlpha(colors.ally, 0.18)},
     unassigned: {backgroundColor: addAlpha(colors.ally, 0.09)},
     // Reaches under the banner, so the chip and the banner join.

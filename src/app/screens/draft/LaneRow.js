@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
-import {ConflictBanner, Entrance} from 'app/components';
+import {ConflictBanner} from 'app/components/draft';
+import {Entrance} from 'app/screenComponents';
 import {useDraft} from 'app/store';
 import {radius, spacing} from 'app/theme';
 import {findLaneConflicts, TEAM_SLOT_INDEXES} from 'core/draft';
@@ -27,5 +28,5 @@ export function LaneRow({onEditLane}) {
 
 const styles = StyleSheet.create({
     section: {marginBottom: spacing.xs},
-    banner: {minHeight: 36, paddingRight: 6, borderRadius: radius.slot},
+    banner: {minHeight: 36, paddingRight: spacing.xs, borderRadius: radius.slot},
 });

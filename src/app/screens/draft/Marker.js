@@ -5,7 +5,7 @@ import Animated, {clamp, Easing, useAnimatedStyle, useSharedValue, withTiming} f
 import {scheduleOnRN} from 'react-native-worklets';
 import {Icon, Text} from 'app/components';
 import {useLocalization} from 'app/i18n';
-import {colors, layout, radius} from 'app/theme';
+import {colors, iconSizes, layout, radius} from 'app/theme';
 import {TEAM_SIZE} from 'core/draft';
 import {SLOT_GAP} from './slotRowStyles';
 
@@ -35,11 +35,11 @@ export function Marker({slotIndex, columnWidth, onMove}) {
             <Animated.View
                 aria-hidden
                 style={[layout.spreadRow, styles.marker, {width: columnWidth - SLOT_GAP}, positionStyle]}>
-                <Icon name="chevron-left" size={15} color="onAccent" />
-                <Text variant="tier" color="onAccent" allowFontScaling={false}>
+                <Icon name="chevron-left" size={iconSizes.sm} color="onAccent" />
+                <Text variant="tier" color="onAccent" maxFontScale={1}>
                     {t('slot.marker')}
                 </Text>
-                <Icon name="chevron-right" size={15} color="onAccent" />
+                <Icon name="chevron-right" size={iconSizes.sm} color="onAccent" />
             </Animated.View>
         </GestureDetector>
     );

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Icon, Touchable} from 'app/components';
 import {useLocalization} from 'app/i18n';
 import {useActions, useAppState} from 'app/store';
-import {addAlpha, colors, layout, radius} from 'app/theme';
+import {addAlpha, colors, iconSizes, layout, radius, spacing} from 'app/theme';
 import {TEAM_SIZE, TEAM_SLOT_INDEXES} from 'core/draft';
 import {Marker} from './Marker';
 import {SLOT_GAP, slotRowStyles} from './slotRowStyles';
@@ -33,7 +33,7 @@ export function MarkerTrack() {
                     onPress={() => moveMarker(slotIndex)}
                     style={styles.stop}>
                     <View style={[layout.center, styles.circle]}>
-                        <Icon name="account-outline" size={13} color="ally" />
+                        <Icon name="account-outline" size={iconSizes.sm} color="ally" />
                     </View>
                 </Touchable>
             ))}
@@ -46,7 +46,7 @@ export function MarkerTrack() {
 
 const styles = StyleSheet.create({
     line: {position: 'absolute', top: 12, left: '10%', right: '10%', height: 1, backgroundColor: TRACK_COLOR},
-    stop: {flex: 1, alignItems: 'center', height: 26, paddingTop: 2},
+    stop: {flex: 1, alignItems: 'center', height: 26, paddingTop: spacing.xxs},
     circle: {
         width: 20,
         height: 20,

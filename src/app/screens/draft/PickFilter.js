@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {Icon, IconLabel, Touchable} from 'app/components';
 import {useLocalization} from 'app/i18n';
-import {addAlpha, colors, layout, radius, spacing} from 'app/theme';
+import {addAlpha, colors, iconSizes, layout, radius, spacing} from 'app/theme';
 import {PickFilterSheet} from './PickFilterSheet';
 
 export function PickFilter({filter, onChange}) {
@@ -22,12 +22,12 @@ export function PickFilter({filter, onChange}) {
                 style={[layout.tightRow, styles.chip, isActive && styles.active]}>
                 <IconLabel
                     icon={filter.isMyHeroesOnly ? 'bookmark' : 'filter-variant'}
-                    iconSize={16}
+                    iconSize={iconSizes.md}
                     variant="label"
                     color={color}
                     label={laneLabel}
                 />
-                <Icon name="menu-down" size={16} color={color} />
+                <Icon name="menu-down" size={iconSizes.md} color={color} />
             </Touchable>
             {isSheetOpen && (
                 <PickFilterSheet filter={filter} onChange={onChange} onClose={() => setIsSheetOpen(false)} />

@@ -1,5 +1,7 @@
-import {Button, DetailRow, LaneTiles, Sheet, SwitchIndicator, Text} from 'app/components';
+import {Button, DetailRow, SwitchIndicator, Text} from 'app/components';
+import {LaneTiles} from 'app/components/draft';
 import {useLocalization} from 'app/i18n';
+import {Sheet} from 'app/screenComponents';
 
 export function PickFilterSheet({filter, onChange, onClose}) {
     const {t} = useLocalization();

@@ -1,6 +1,7 @@
 import {View} from 'react-native';
-import {OptionRow, Sheet} from 'app/components';
+import {OptionRow} from 'app/components';
 import {useLocalization} from 'app/i18n';
+import {Sheet} from 'app/screenComponents';
 import {useActions, useRankBand} from 'app/store';
 import {RANK_BAND_ICONS} from 'app/theme';
 import {RANK_BANDS} from 'core/content';

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {GameIcon, Icon, IconLabel, Text, TierBadge, Touchable} from 'app/components';
 import {useLocalization} from 'app/i18n';
 import {useCatalog} from 'app/store';
-import {colors, layout, spacing} from 'app/theme';
+import {colors, gameIconSizes, iconSizes, layout, spacing} from 'app/theme';
 
 const EVIDENCE_LINE_HEIGHT = 21;
 
@@ -17,7 +17,7 @@ export function SuggestionRow({suggestion, describeSuggestion, actionLabel, acti
             aria-label={[`${actionLabel} ${heroName}`, reason, ...evidence.map(({label}) => label)].join('. ')}
             onPress={() => onSelectHero(hero.id)}
             style={styles.row}>
-            <GameIcon kind="hero" iconKey={hero.iconKey} size={40} />
+            <GameIcon kind="hero" iconKey={hero.iconKey} size={gameIconSizes.row} />
             <View style={styles.lines}>
                 <View style={styles.titleLine}>
                     <Text variant="name">{heroName}</Text>
@@ -25,7 +25,7 @@ export function SuggestionRow({suggestion, describeSuggestion, actionLabel, acti
                     <Text variant="detail" color="secondary" numberOfLines={1} style={layout.fill}>
                         {reason}
                     </Text>
-                    <Icon name={actionIcon} size={18} color="muted" />
+                    <Icon name={actionIcon} size={iconSizes.lg} color="muted" />
                 </View>
                 <View style={[layout.wrap, styles.evidenceLine]}>
                     {evidence.map((entry, index) => (
@@ -38,7 +38,7 @@ export function SuggestionRow({suggestion, describeSuggestion, actionLabel, acti
 }
 
 const styles = StyleSheet.create({
-    row: {flexDirection: 'row', alignItems: 'center', gap: 10, paddingLeft: spacing.md},
+    row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingLeft: spacing.md},
     lines: {
         flex: 1,
         justifyContent: 'center',
@@ -47,8 +47,8 @@ const styles = StyleSheet.create({
         borderBottomWidth: 1,
         borderBottomColor: colors.divider,
     },
-    titleLine: {flexDirection: 'row', alignItems: 'center', gap: 6},
+    titleLine: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
     // Entries that do not fit wrap onto a hidden second line.
     evidenceLine: {columnGap: spacing.sm, height: EVIDENCE_LINE_HEIGHT, overflow: 'hidden'},
-    evidence: {gap: 2, height: EVIDENCE_LINE_HEIGHT},
+    evidence: {gap: spacing.xxs, height: EVIDENCE_LINE_HEIGHT},
 });

@@ -1,6 +1,7 @@
 import {View} from 'react-native';
-import {Button, DetailRow, IconLabel, Sheet} from 'app/components';
+import {Button, DetailRow, IconLabel} from 'app/components';
 import {useLocalization} from 'app/i18n';
+import {Sheet} from 'app/screenComponents';
 import {useDraft} from 'app/store';
 import {layout} from 'app/theme';
 import {listHeroIds} from 'core/draft';

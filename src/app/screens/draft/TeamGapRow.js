@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {DetailRow, FittedName, GameIcon, Icon} from 'app/components';
 import {useLocalization} from 'app/i18n';
 import {useActions, useCatalog} from 'app/store';
-import {layout} from 'app/theme';
+import {gameIconSizes, iconSizes, layout} from 'app/theme';
 
 export function TeamGapRow({gap, openLanes, hasDivider, onHeroAdded}) {
     const {t, getHeroName, joinWords} = useLocalization();
@@ -26,11 +26,11 @@ export function TeamGapRow({gap, openLanes, hasDivider, onHeroAdded}) {
             onPress={hero && addHero}>
             {hero && (
                 <View style={[layout.tightRow, styles.offer]}>
-                    <GameIcon kind="hero" iconKey={hero.iconKey} size={32} />
+                    <GameIcon kind="hero" iconKey={hero.iconKey} size={gameIconSizes.small} />
                     <View style={layout.fill}>
                         <FittedName name={getHeroName(hero.id)} variant="label" />
                     </View>
-                    <Icon name="plus-circle-outline" size={18} />
+                    <Icon name="plus-circle-outline" size={iconSizes.lg} />
                 </View>
             )}
         </DetailRow>

@@ -1,6 +1,7 @@
 import {StyleSheet} from 'react-native';
-import {Entrance, TeamSlotContent} from 'app/components';
+import {TeamSlotContent} from 'app/components/draft';
 import {useSlot} from 'app/hooks/useSlot';
+import {Entrance} from 'app/screenComponents';
 import {layout} from 'app/theme';
 import {SlotButton} from './SlotButton';
 

@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {Icon, IconLabel, Text, Touchable} from 'app/components';
 import {useLocalization} from 'app/i18n';
 import {useDraftContext} from 'app/store';
-import {colors, layout, radius, spacing} from 'app/theme';
+import {colors, iconSizes, layout, radius, spacing} from 'app/theme';
 import {checkTeam} from 'core/suggestions';
 import {DamageMixBar} from './DamageMixBar';
 import {TeamCheckSheet} from './TeamCheckSheet';
@@ -40,7 +40,7 @@ export function TeamSummary() {
                 <Text variant="caption" color="secondary">
                     {damageLabel}
                 </Text>
-                <Icon name="chevron-right" size={16} style={styles.arrow} />
+                <Icon name="chevron-right" size={iconSizes.md} style={styles.arrow} />
             </Touchable>
             {isSheetOpen && <TeamCheckSheet teamCheck={teamCheck} onClose={() => setIsSheetOpen(false)} />}
         </>
@@ -51,11 +51,11 @@ const styles = StyleSheet.create({
     chip: {
         flexShrink: 1,
         minHeight: 22,
-        paddingLeft: 6,
-        paddingRight: 2,
+        paddingLeft: spacing.xs,
+        paddingRight: spacing.xxs,
         borderRadius: radius.pill,
         backgroundColor: colors.chip,
     },
-    bar: {width: 24, marginLeft: 2},
+    bar: {width: 24, marginLeft: spacing.xxs},
     arrow: {marginLeft: -spacing.xs},
 });

@@ -1,7 +1,8 @@
 import {useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {Button, EmptyState, HeroBanner, LaneLabel, Screen, ScreenHeader} from 'app/components';
+import {Button, EmptyState, LaneLabel, ScreenHeader} from 'app/components';
 import {useLocalization} from 'app/i18n';
+import {HeroBanner, Screen} from 'app/screenComponents';
 import {useCatalog} from 'app/store';
 import {layout, spacing} from 'app/theme';
 import {LaneBuilds} from './LaneBuilds';

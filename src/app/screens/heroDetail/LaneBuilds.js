@@ -1,6 +1,8 @@
 import {StyleSheet} from 'react-native';
-import {BuildItemList, Loadout, SectionHeader, SegmentPicker} from 'app/components';
+import {SectionHeader, SegmentPicker} from 'app/components';
+import {Loadout} from 'app/components/build';
 import {useLocalization} from 'app/i18n';
+import {BuildItemList} from 'app/screenComponents';
 import {useCatalog, useUsablePreparations} from 'app/store';
 import {LANE_ICONS, spacing} from 'app/theme';
 import {composeBuild} from 'core/build';

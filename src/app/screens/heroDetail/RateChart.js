@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {RateBar, Text, TierBadge} from 'app/components';
 import {useLocalization} from 'app/i18n';
 import {useCatalog, useRankBand} from 'app/store';
-import {colors, layout, spacing} from 'app/theme';
+import {colors, iconSizes, layout, spacing} from 'app/theme';
 import {RANK_BANDS} from 'core/content';
 import {createRateScale, RATE_COLUMNS} from 'core/tierList';
 
@@ -19,7 +19,7 @@ export function RateChart({heroId}) {
 
         return (
             <View key={rankBand} accessible style={layout.row}>
-                <TierBadge tier={tierRow.tier} size={24} />
+                <TierBadge tier={tierRow.tier} size={iconSizes.xl} />
                 <View style={layout.fill}>
                     <Text variant="label" color={isSelected ? 'accent' : 'text'}>
                         {t(`rank.bands.${rankBand}`)}
@@ -58,7 +58,12 @@ export function RateChart({heroId}) {
 }
 
 const styles = StyleSheet.create({
-    chart: {gap: 6, paddingHorizontal: spacing.lg, paddingVertical: spacing.md, backgroundColor: colors.surface},
+    chart: {
+        gap: spacing.xs,
+        paddingHorizontal: spacing.lg,
+        paddingVertical: spacing.md,
+        backgroundColor: colors.surface,
+    },
     column: {width: '17%'},
     bar: {height: 4},
 });

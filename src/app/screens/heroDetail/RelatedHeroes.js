@@ -1,8 +1,9 @@
 import {StyleSheet, View} from 'react-native';
-import {HeroCell, SectionHeader, Text} from 'app/components';
+import {SectionHeader, Text} from 'app/components';
+import {HeroCell} from 'app/components/hero';
 import {useLocalization} from 'app/i18n';
 import {useCatalog} from 'app/store';
-import {layout, spacing} from 'app/theme';
+import {gameIconSizes, layout, spacing} from 'app/theme';
 
 export function RelatedHeroes({title, heroIds, onOpenHero}) {
     const {t} = useLocalization();
@@ -16,7 +17,7 @@ export function RelatedHeroes({title, heroIds, onOpenHero}) {
                     <HeroCell
                         key={heroId}
                         hero={heroesById.get(heroId)}
-                        iconSize={44}
+                        iconSize={gameIconSizes.card}
                         onSelect={onOpenHero}
                         style={styles.cell}
                     />
@@ -32,7 +33,7 @@ export function RelatedHeroes({title, heroIds, onOpenHero}) {
 }
 
 const styles = StyleSheet.create({
-    grid: {rowGap: spacing.xs, paddingHorizontal: 10},
+    grid: {rowGap: spacing.xs, paddingHorizontal: spacing.sm},
     cell: {width: 56},
-    emptyNote: {paddingHorizontal: 6},
+    emptyNote: {paddingHorizontal: spacing.xs},
 });

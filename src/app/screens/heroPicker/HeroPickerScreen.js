@@ -1,7 +1,8 @@
 import {StyleSheet} from 'react-native';
-import {Badge, Glow, HeroSearch, IconButton, Screen, ScreenHeader} from 'app/components';
+import {Badge, Glow, IconButton, ScreenHeader} from 'app/components';
 import {useSlot} from 'app/hooks/useSlot';
 import {useLocalization} from 'app/i18n';
+import {HeroSearch, Screen} from 'app/screenComponents';
 import {useActions, useDraftContext} from 'app/store';
 import {SLOT_GROUP_ICONS, spacing} from 'app/theme';
 import {indexSlotGroupsByHeroId} from 'core/draft';

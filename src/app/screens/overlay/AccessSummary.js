@@ -46,9 +46,9 @@ export function AccessSummary({status, isRunning}) {
 }
 
 const styles = StyleSheet.create({
-    summary: {gap: spacing.xs, marginVertical: 6},
+    summary: {gap: spacing.xs, marginVertical: spacing.xs},
     remainingTime: {minHeight: 48},
-    segments: {flexDirection: 'row', gap: 2, marginBottom: spacing.xs},
+    segments: {flexDirection: 'row', gap: spacing.xxs, marginBottom: spacing.xs},
     segment: {flex: 1, height: 6, borderRadius: 1, backgroundColor: colors.divider},
     filledSegment: {backgroundColor: colors.positive},
 });

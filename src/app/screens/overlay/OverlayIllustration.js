@@ -2,7 +2,7 @@ import {Image, StyleSheet, View} from 'react-native';
 import overlayImage from 'app/assets/overlay.webp';
 import {Icon, Text} from 'app/components';
 import {useLocalization} from 'app/i18n';
-import {addAlpha, colors, layout, radius} from 'app/theme';
+import {addAlpha, colors, iconSizes, layout, radius, spacing} from 'app/theme';
 
 export function OverlayIllustration({isLocked}) {
     const {t} = useLocalization();
@@ -13,12 +13,12 @@ export function OverlayIllustration({isLocked}) {
             {isLocked ? (
                 <View style={[layout.center, styles.lockedCover]}>
                     <View style={[layout.center, styles.lock]}>
-                        <Icon name="lock" size={28} color="text" />
+                        <Icon name="lock" size={iconSizes.xl} color="text" />
                     </View>
                 </View>
             ) : (
                 <View style={styles.taglineArea}>
-                    <Text variant="heading" allowFontScaling={false} style={styles.tagline}>
+                    <Text variant="heading" maxFontScale={1} style={styles.tagline}>
                         {t('overlay.tagline')}
                     </Text>
                 </View>
@@ -43,8 +43,8 @@ const styles = StyleSheet.create({
         flex: 1,
         justifyContent: 'flex-end',
         width: '27%',
-        paddingLeft: 10,
-        paddingBottom: 10,
+        paddingLeft: spacing.sm,
+        paddingBottom: spacing.sm,
         backgroundColor: addAlpha(colors.background, 0.7),
     },
 });

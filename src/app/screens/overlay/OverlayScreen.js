@@ -1,7 +1,8 @@
 import {useEffect} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {DetailRow, Glow, Notice, Screen, ScreenHeader} from 'app/components';
+import {DetailRow, Glow, Notice, ScreenHeader} from 'app/components';
 import {useLocalization} from 'app/i18n';
+import {Screen} from 'app/screenComponents';
 import {useAccessStatus, useActions, useAppState} from 'app/store';
 import {spacing} from 'app/theme';
 import {AccessSummary} from './AccessSummary';

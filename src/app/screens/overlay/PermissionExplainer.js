@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
-import {Button, DetailRow, Logo, Sheet, SwitchIndicator} from 'app/components';
+import {Button, DetailRow, Logo, SwitchIndicator} from 'app/components';
 import {useLocalization} from 'app/i18n';
+import {Sheet} from 'app/screenComponents';
 import {useActions} from 'app/store';
 import {colors, layout, radius, spacing} from 'app/theme';
 

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {FittedName, GameIcon} from 'app/components';
 import {useLocalization} from 'app/i18n';
+import {spacing} from 'app/theme';
 
 export function CaptionedIcon({kind, id, iconKey = id, size}) {
     const {getName} = useLocalization();
@@ -14,5 +15,5 @@ export function CaptionedIcon({kind, id, iconKey = id, size}) {
 }
 
 const styles = StyleSheet.create({
-    column: {alignItems: 'center', gap: 2, minWidth: 56},
+    column: {alignItems: 'center', gap: spacing.xxs, minWidth: 56},
 });

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {Button, EmptyState, Icon} from 'app/components';
 import {useLocalization} from 'app/i18n';
 import {useCatalog, useRankBand} from 'app/store';
-import {layout, spacing} from 'app/theme';
+import {gameIconSizes, layout, spacing} from 'app/theme';
 import {listTierRows} from 'core/tierList';
 import {CaptionedIcon} from './CaptionedIcon';
 
@@ -17,11 +17,16 @@ export function NoPreparations({onAdd}) {
 
     const illustration = (
         <View aria-hidden style={[layout.tightRow, styles.illustration]}>
-            <CaptionedIcon kind="emblem" id={emblemId} size={56} />
+            <CaptionedIcon kind="emblem" id={emblemId} size={gameIconSizes.cell} />
             <Icon name="plus" color="muted" style={styles.plus} />
-            <CaptionedIcon kind="hero" id={heroId} iconKey={catalog.heroesById.get(heroId).iconKey} size={96} />
+            <CaptionedIcon
+                kind="hero"
+                id={heroId}
+                iconKey={catalog.heroesById.get(heroId).iconKey}
+                size={gameIconSizes.portrait}
+            />
             <Icon name="plus" color="muted" style={styles.plus} />
-            <CaptionedIcon kind="spell" id={spellId} size={56} />
+            <CaptionedIcon kind="spell" id={spellId} size={gameIconSizes.cell} />
         </View>
     );
 

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {GameIcon, Icon, LaneLabel, Text, Touchable} from 'app/components';
 import {useLocalization} from 'app/i18n';
 import {useActions, useCatalog} from 'app/store';
-import {colors, layout, spacing} from 'app/theme';
+import {colors, gameIconSizes, layout, spacing} from 'app/theme';
 import {CaptionedIcon} from './CaptionedIcon';
 import {SwipeToDelete} from './SwipeToDelete';
 
@@ -27,15 +27,15 @@ export function PreparationRow({preparation, onEdit}) {
                 onAccessibilityAction={handleDelete}
                 onPress={() => onEdit(preparation)}
                 style={[layout.tightRow, styles.row]}>
-                <GameIcon kind="hero" iconKey={iconKey} size={52} />
+                <GameIcon kind="hero" iconKey={iconKey} size={gameIconSizes.large} />
                 <View style={styles.lines}>
                     <Text variant="name" numberOfLines={2}>
                         {getHeroName(heroId)}
                     </Text>
                     <LaneLabel lane={lane} />
                 </View>
-                <CaptionedIcon kind="emblem" id={emblemId} size={38} />
-                <CaptionedIcon kind="spell" id={spellId} size={38} />
+                <CaptionedIcon kind="emblem" id={emblemId} size={gameIconSizes.medium} />
+                <CaptionedIcon kind="spell" id={spellId} size={gameIconSizes.medium} />
                 <Icon name="chevron-right" color="muted" />
             </Touchable>
         </SwipeToDelete>
@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
         borderBottomWidth: 1,
         borderBottomColor: colors.divider,
     },
-    lines: {flex: 1, gap: 2, marginLeft: spacing.sm},
+    lines: {flex: 1, gap: spacing.xxs, marginLeft: spacing.sm},
 });

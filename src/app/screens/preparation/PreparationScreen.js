@@ -1,8 +1,9 @@
 import {FlatList, StyleSheet, View} from 'react-native';
-import {Button, Glow, Icon, Screen, ScreenHeader, Text} from 'app/components';
+import {Button, Glow, Icon, ScreenHeader, Text} from 'app/components';
 import {useLocalization} from 'app/i18n';
+import {Screen} from 'app/screenComponents';
 import {useUsablePreparations} from 'app/store';
-import {colors, layout, spacing} from 'app/theme';
+import {colors, iconSizes, layout, spacing} from 'app/theme';
 import {getPreparationKey} from 'core/preparation';
 import {NoPreparations} from './NoPreparations';
 import {PreparationRow} from './PreparationRow';
@@ -31,7 +32,7 @@ export function PreparationScreen({onAdd, onEdit, onOpenAbout}) {
                         style={styles.list}
                     />
                     <View style={[layout.tightRow, styles.footer]}>
-                        <Icon name="gesture-swipe-left" size={16} color="muted" />
+                        <Icon name="gesture-swipe-left" size={iconSizes.md} color="muted" />
                         <Text variant="caption" color="muted" style={layout.fill}>
                             {t('preparation.gestureHint')}
                         </Text>

@@ -4,7 +4,7 @@ import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-nati
 import {scheduleOnRN} from 'react-native-worklets';
 import {Icon, Text} from 'app/components';
 import {useLocalization} from 'app/i18n';
-import {colors, layout} from 'app/theme';
+import {colors, iconSizes, layout} from 'app/theme';
 
 const DELETE_DISTANCE = 120;
 const TOUCH_SLOP = 12;
@@ -36,7 +36,7 @@ export function SwipeToDelete({onDelete, children}) {
                 {children}
                 <View aria-hidden style={styles.deleteArea}>
                     <View style={[layout.center, styles.deleteLabel]}>
-                        <Icon name="trash-can-outline" size={24} color="text" />
+                        <Icon name="trash-can-outline" size={iconSizes.xl} color="text" />
                         <Text variant="label">{t('common.delete')}</Text>
                     </View>
                 </View>

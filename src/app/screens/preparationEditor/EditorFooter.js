@@ -1,7 +1,8 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Button, Sheet} from 'app/components';
+import {Button} from 'app/components';
 import {useLocalization} from 'app/i18n';
+import {Sheet} from 'app/screenComponents';
 import {useActions, useUsablePreparations} from 'app/store';
 import {layout, spacing} from 'app/theme';
 import {wouldOverwriteAnother} from 'core/preparation';

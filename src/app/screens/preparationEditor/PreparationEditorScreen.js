@@ -1,7 +1,10 @@
 import {StyleSheet} from 'react-native';
-import {Glow, HeroSearch, HeroTitle, IconButton, LaneLabel, Screen, ScreenHeader} from 'app/components';
+import {Glow, IconButton, LaneLabel, ScreenHeader} from 'app/components';
+import {HeroTitle} from 'app/components/hero';
 import {useLocalization} from 'app/i18n';
+import {HeroSearch, Screen} from 'app/screenComponents';
 import {useActions} from 'app/store';
+import {gameIconSizes} from 'app/theme';
 import {EditorFooter} from './EditorFooter';
 import {EDITOR_STEPS} from './editorSteps';
 import {StepIndicator} from './StepIndicator';
@@ -44,7 +47,7 @@ export function PreparationEditorScreen({editedPreparation, initialChoices, step
                 <HeroSearch onSelectHero={selectHero} />
             ) : (
                 <>
-                    <HeroTitle hero={hero} iconSize={64}>
+                    <HeroTitle hero={hero} iconSize={gameIconSizes.banner}>
                         <LaneLabel lane={choices.lane} />
                     </HeroTitle>
                     <StepOptions

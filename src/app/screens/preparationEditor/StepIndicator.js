@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {IconLabel, Touchable} from 'app/components';
 import {useLocalization} from 'app/i18n';
-import {colors, radius, sizes, spacing} from 'app/theme';
+import {colors, iconSizes, radius, sizes, spacing} from 'app/theme';
 import {EDITOR_STEPS} from './editorSteps';
 
 function getStepAppearance(index, currentIndex) {
@@ -35,7 +35,7 @@ export function StepIndicator({stepIndex, canChangeStep, onChangeStep}) {
                         <View style={[styles.bar, {backgroundColor: barColor}]} />
                         <IconLabel
                             icon={icon}
-                            iconSize={14}
+                            iconSize={iconSizes.sm}
                             variant="label"
                             color={color}
                             label={t(`preparation.steps.${step}`)}
@@ -49,6 +49,6 @@ export function StepIndicator({stepIndex, canChangeStep, onChangeStep}) {
 
 const styles = StyleSheet.create({
     steps: {flexDirection: 'row', gap: spacing.xs, marginBottom: spacing.sm, paddingHorizontal: spacing.lg},
-    step: {flex: 1, justifyContent: 'center', gap: 6, minHeight: sizes.touchTarget},
+    step: {flex: 1, justifyContent: 'center', gap: spacing.xs, minHeight: sizes.touchTarget},
     bar: {height: 3, borderRadius: radius.pill},
 });

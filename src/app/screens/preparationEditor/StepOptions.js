@@ -2,7 +2,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {GameIcon, IconLabel, OptionRow, SectionHeader} from 'app/components';
 import {useLocalization} from 'app/i18n';
 import {useCatalog, useUsablePreparations} from 'app/store';
-import {LANE_ICONS, spacing} from 'app/theme';
+import {gameIconSizes, LANE_ICONS, spacing} from 'app/theme';
 import {composeBuild} from 'core/build';
 import {LANES} from 'core/content';
 import {findPreparation} from 'core/preparation';
@@ -43,7 +43,7 @@ export function StepOptions({step, choices, onSelect}) {
         return {
             value: id,
             isSuggested: id === baseBuild[step],
-            leading: <GameIcon kind={kind} iconKey={id} size={46} />,
+            leading: <GameIcon kind={kind} iconKey={id} size={gameIconSizes.card} />,
             title: getPackText(names),
             description: getPackText(summary),
         };
@@ -81,5 +81,5 @@ export function StepOptions({step, choices, onSelect}) {
 }
 
 const styles = StyleSheet.create({
-    options: {gap: 2, paddingHorizontal: spacing.lg, paddingTop: spacing.xs},
+    options: {gap: spacing.xxs, paddingHorizontal: spacing.lg, paddingTop: spacing.xs},
 });

@@ -50,8 +50,8 @@ export function TierListHeader({sort, onSortByColumn}) {
 }
 
 const styles = StyleSheet.create({
-    legend: {paddingHorizontal: spacing.lg, paddingTop: 6},
+    legend: {paddingHorizontal: spacing.lg, paddingTop: spacing.xs},
     button: {justifyContent: 'center', minHeight: 34},
     tierButton: {width: 82},
-    label: {gap: 2},
+    label: {gap: spacing.xxs},
 });

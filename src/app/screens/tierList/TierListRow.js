@@ -2,7 +2,7 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GameIcon, Glow, RateBar, Text, TierBadge, Touchable} from 'app/components';
 import {useLocalization} from 'app/i18n';
-import {layout} from 'app/theme';
+import {gameIconSizes, iconSizes, layout, spacing} from 'app/theme';
 import {RATE_COLUMNS} from 'core/tierList';
 import {columnStyles} from './columnStyles';
 
@@ -23,8 +23,8 @@ export const TierListRow = memo(function TierListRow({hero, tierRow, barColumn, 
             onPress={() => onOpenHero(hero.id)}
             style={[columnStyles.row, styles.row]}>
             {tierRow.tier === 'S' && <Glow hero={hero} style={styles.glow} />}
-            <TierBadge tier={tierRow.tier} size={24} />
-            <GameIcon kind="hero" iconKey={hero.iconKey} size={40} style={styles.icon} />
+            <TierBadge tier={tierRow.tier} size={iconSizes.xl} />
+            <GameIcon kind="hero" iconKey={hero.iconKey} size={gameIconSizes.row} style={styles.icon} />
             <View style={[layout.fill, styles.names]}>
                 <Text variant={name.length > MAX_FULL_SIZE_NAME_LENGTH ? 'label' : 'name'} numberOfLines={1}>
                     {name}
@@ -35,10 +35,7 @@ export const TierListRow = memo(function TierListRow({hero, tierRow, barColumn, 
             </View>
             {RATE_COLUMNS.map((column) => (
                 <View key={column} style={columnStyles.rate}>
-                    <Text
-                        variant="figure"
-                        color={column === barColumn ? 'text' : 'secondary'}
-                        maxFontSizeMultiplier={1.1}>
+                    <Text variant="figure" color={column === barColumn ? 'text' : 'secondary'} maxFontScale={1.1}>
                         {formatPercent(tierRow[column])}
                     </Text>
                     {column === barColumn && <RateBar share={barShare} style={styles.bar} />}
@@ -51,7 +48,7 @@ export const TierListRow = memo(function TierListRow({hero, tierRow, barColumn, 
 const styles = StyleSheet.create({
     row: {height: TIER_ROW_HEIGHT, overflow: 'hidden'},
     glow: {left: -220, top: -70, width: 480, height: 190, opacity: 0.25},
-    icon: {marginLeft: 10, marginRight: 8},
-    names: {marginRight: -6},
+    icon: {marginLeft: spacing.sm, marginRight: spacing.sm},
+    names: {marginRight: -spacing.xs},
     bar: {position: 'absolute', bottom: -5, width: 36, height: 3},
 });

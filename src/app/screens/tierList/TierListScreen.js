@@ -1,7 +1,8 @@
 import {useRef, useState} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
-import {EmptyState, Glow, RoleFilter, Screen, ScreenHeader, Text} from 'app/components';
+import {EmptyState, Glow, ScreenHeader, Text} from 'app/components';
 import {useLocalization} from 'app/i18n';
+import {RoleFilter, Screen} from 'app/screenComponents';
 import {useCatalog, useRankBand} from 'app/store';
 import {createRateScale, DEFAULT_SORT, listTierRows, toggleSort} from 'core/tierList';
 import {RankBandSelector} from './RankBandSelector';

@@ -1,9 +1,9 @@
+import {OptionRow} from 'app/components';
+import {LaneTiles} from 'app/components/draft';
 import {useSlot} from 'app/hooks/useSlot';
 import {useLocalization} from 'app/i18n';
 import {useActions, useDraft} from 'app/store';
-import {OptionRow} from '../OptionRow';
-import {Sheet} from '../Sheet';
-import {LaneTiles} from './LaneTiles';
+import {Sheet} from './Sheet';
 
 export function LaneSheet({slotIndex, onClose}) {
     const {t} = useLocalization();

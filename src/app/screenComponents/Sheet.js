@@ -3,11 +3,10 @@ import {GestureDetector, GestureHandlerRootView, usePanGesture} from 'react-nati
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {scheduleOnRN} from 'react-native-worklets';
+import {Text, Touchable} from 'app/components';
 import {useLocalization} from 'app/i18n';
 import {colors, layout, radius, sizes, spacing} from 'app/theme';
 import {Entrance} from './Entrance';
-import {Text} from './Text';
-import {Touchable} from './Touchable';
 
 const DISMISS_DISTANCE = 64;
 
@@ -37,13 +36,15 @@ export function Sheet({title, note, description, onClose, children}) {
                         <GestureDetector gesture={dragGesture}>
                             <View collapsable={false} style={styles.header}>
                                 <View style={styles.dragHandle} />
-                                <View style={layout.row}>
+                                <View style={[layout.spreadRow, styles.titleRow]}>
                                     <Text role="heading" variant="title" style={layout.shrink}>
                                         {title}
                                     </Text>
-                                    <Text variant="caption" color="secondary" numberOfLines={2} style={styles.note}>
-                                        {note}
-                                    </Text>
+                                    {note && (
+                                        <Text variant="caption" color="secondary" style={layout.shrink}>
+                                            {note}
+                                        </Text>
+                                    )}
                                 </View>
                             </View>
                         </GestureDetector>
@@ -60,15 +61,15 @@ export function Sheet({title, note, description, onClose, children}) {
 
 const styles = StyleSheet.create({
     scrim: {flex: 1, backgroundColor: colors.scrim},
-    outside: {flex: 1, minHeight: sizes.touchTarget, outlineWidth: 0},
+    outside: {flex: 1, minHeight: sizes.touchTarget},
     sheet: {
         flexShrink: 1,
         borderTopLeftRadius: radius.sheet,
         borderTopRightRadius: radius.sheet,
         backgroundColor: colors.surface,
     },
-    header: {gap: 14, paddingTop: 10, paddingBottom: spacing.sm, paddingHorizontal: spacing.lg},
+    header: {gap: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.sm, paddingHorizontal: spacing.lg},
     dragHandle: {alignSelf: 'center', width: 36, height: 4, borderRadius: radius.pill, backgroundColor: colors.outline},
-    note: {flex: 1, textAlign: 'right'},
+    titleRow: {flexWrap: 'wrap', columnGap: spacing.sm},
     content: {gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md},
 });

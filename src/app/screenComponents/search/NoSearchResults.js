@@ -1,9 +1,7 @@
 import {StyleSheet, View} from 'react-native';
+import {Button, EmptyState, Icon} from 'app/components';
 import {useLocalization} from 'app/i18n';
-import {colors, layout, radius, spacing} from 'app/theme';
-import {Button} from '../Button';
-import {EmptyState} from '../EmptyState';
-import {Icon} from '../Icon';
+import {colors, iconSizes, layout, radius, spacing} from 'app/theme';
 
 export function NoSearchResults({query, role, onClearRole, onClearQuery}) {
     const {t} = useLocalization();
@@ -14,7 +12,7 @@ export function NoSearchResults({query, role, onClearRole, onClearQuery}) {
                 <View style={[layout.row, styles.illustration]}>
                     <View style={styles.sideTile} />
                     <View style={[layout.center, styles.centerTile]}>
-                        <Icon name="magnify-close" size={40} />
+                        <Icon name="magnify-close" size={iconSizes.illustration} />
                     </View>
                     <View style={styles.sideTile} />
                 </View>
@@ -28,7 +26,7 @@ export function NoSearchResults({query, role, onClearRole, onClearQuery}) {
 }
 
 const styles = StyleSheet.create({
-    illustration: {marginTop: 38, marginBottom: spacing.lg},
+    illustration: {marginTop: spacing.xl, marginBottom: spacing.lg},
     sideTile: {width: 48, height: 48, borderRadius: radius.panel, backgroundColor: colors.surface},
     centerTile: {
         width: 72,

@@ -1,10 +1,8 @@
 import {StyleSheet, View} from 'react-native';
+import {Icon, Text, Touchable} from 'app/components';
 import {useLocalization} from 'app/i18n';
-import {colors, layout, ROLE_ICONS, spacing} from 'app/theme';
+import {colors, iconSizes, layout, ROLE_ICONS, spacing} from 'app/theme';
 import {ROLES} from 'core/content';
-import {Icon} from './Icon';
-import {Text} from './Text';
-import {Touchable} from './Touchable';
 
 /** A null role means all roles. */
 export function RoleFilter({selectedRole, onSelectRole}) {
@@ -24,8 +22,8 @@ export function RoleFilter({selectedRole, onSelectRole}) {
                         aria-selected={isSelected}
                         onPress={() => onSelectRole(role)}
                         style={[layout.center, styles.tab]}>
-                        <Icon name={ROLE_ICONS[roleKey]} size={18} color={color} />
-                        <Text variant="caption" color={color} maxFontSizeMultiplier={1.1}>
+                        <Icon name={ROLE_ICONS[roleKey]} size={iconSizes.lg} color={color} />
+                        <Text variant="caption" color={color} maxFontScale={1.1}>
                             {t(`roles.${roleKey}`)}
                         </Text>
                         {isSelected && <View style={styles.underline} />}
@@ -38,6 +36,6 @@ export function RoleFilter({selectedRole, onSelectRole}) {
 
 const styles = StyleSheet.create({
     bar: {flexDirection: 'row', paddingHorizontal: spacing.sm, borderBottomWidth: 1, borderBottomColor: colors.divider},
-    tab: {flexGrow: 1, minWidth: 40, height: 54, gap: 2},
+    tab: {flexGrow: 1, minWidth: 40, height: 54, gap: spacing.xxs},
     underline: {position: 'absolute', bottom: -1, width: 32, height: 2, backgroundColor: colors.accent},
 });

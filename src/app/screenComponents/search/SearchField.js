@@ -1,10 +1,9 @@
 import {useState} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
+import {Icon, IconButton} from 'app/components';
 import {useLocalization} from 'app/i18n';
 import {useCatalog} from 'app/store';
 import {colors, layout, radius, sizes, spacing, typography} from 'app/theme';
-import {Icon} from '../Icon';
-import {IconButton} from '../IconButton';
 
 const MAX_QUERY_LENGTH = 30;
 
@@ -64,7 +63,5 @@ const styles = StyleSheet.create({
         height: '100%',
         padding: 0,
         color: colors.text,
-        outlineStyle: 'solid',
-        outlineWidth: 0,
     },
 });

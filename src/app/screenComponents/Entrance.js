@@ -11,7 +11,7 @@ const ANIMATIONS = {
     shake: createAnimation(240, {'25%': {transform: [{translateX: -4}]}, '75%': {transform: [{translateX: 4}]}}),
 };
 
-/** Plays an `animation` when it mounts; change its `key` to replay it. Not for the overlay panel. */
+/** Plays an `animation` when it mounts; change its `key` to replay it. */
 export function Entrance({animation, style, children}) {
     const isMotionReduced = useReducedMotion();
 

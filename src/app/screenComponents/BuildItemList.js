@@ -1,6 +1,6 @@
 import {View} from 'react-native';
-import {Entrance} from '../Entrance';
-import {BuildItemCard} from './BuildItemCard';
+import {BuildItemCard} from 'app/components/build';
+import {Entrance} from './Entrance';
 
 export function BuildItemList({build}) {
     return (

@@ -1,12 +1,10 @@
 import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Icon, Text, Touchable} from 'app/components';
 import {useLocalization} from 'app/i18n';
 import {useActions, useAppState} from 'app/store';
 import {colors, layout, radius, sizes, spacing} from 'app/theme';
-import {Icon} from './Icon';
-import {Text} from './Text';
-import {Touchable} from './Touchable';
 
 const DURATION_MS = 4000;
 const TAB_BAR_OFFSET = sizes.bar + spacing.lg;

@@ -1,13 +1,13 @@
 import {useState} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
+import {SectionHeader} from 'app/components';
+import {HeroCell} from 'app/components/hero';
 import {useLocalization} from 'app/i18n';
 import {useCatalog} from 'app/store';
 import {layout, spacing} from 'app/theme';
 import {searchHeroes} from 'core/search';
-import {RoleFilter} from '../RoleFilter';
-import {SectionHeader} from '../SectionHeader';
-import {HeroCell} from './HeroCell';
 import {NoSearchResults} from './NoSearchResults';
+import {RoleFilter} from './RoleFilter';
 import {SearchField} from './SearchField';
 
 const COLUMN_COUNT = 5;

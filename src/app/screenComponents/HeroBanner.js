@@ -1,13 +1,10 @@
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {GameIcon, Glow, Text, TierBadge} from 'app/components';
+import {HeroTitle} from 'app/components/hero';
 import {useLocalization} from 'app/i18n';
 import {useCatalog, useRankBand} from 'app/store';
-import {layout} from 'app/theme';
-import {GameIcon} from '../GameIcon';
-import {Glow} from '../Glow';
-import {Text} from '../Text';
-import {TierBadge} from '../TierBadge';
-import {HeroTitle} from './HeroTitle';
+import {gameIconSizes, layout, spacing} from 'app/theme';
 
 /** The top of a hero's screen: the `header`, name, tier and win rate on that hero's colour. */
 export function HeroBanner({hero, header, children}) {
@@ -17,7 +14,7 @@ export function HeroBanner({hero, header, children}) {
 
     return (
         <View style={[styles.banner, {marginTop: -insets.top, paddingTop: insets.top}]}>
-            <GameIcon kind="hero" iconKey={hero.iconKey} size={220} style={styles.watermark} />
+            <GameIcon kind="hero" iconKey={hero.iconKey} size={gameIconSizes.portrait} style={styles.watermark} />
             <Glow hero={hero} style={styles.glow} />
             {header}
             <HeroTitle hero={hero}>
@@ -37,5 +34,5 @@ const styles = StyleSheet.create({
     banner: {overflow: 'hidden'},
     watermark: {position: 'absolute', right: -84, bottom: -56, opacity: 0.1, transform: [{rotate: '14deg'}]},
     glow: {left: -280, bottom: -170, width: 700, height: 380},
-    summary: {gap: 6, marginBottom: 6},
+    summary: {gap: spacing.xs, marginBottom: spacing.xs},
 });

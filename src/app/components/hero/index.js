@@ -1,0 +1,3 @@
+export {HeroCard} from './HeroCard';
+export {HeroCell} from './HeroCell';
+export {HeroTitle} from './HeroTitle';

@@ -1,0 +1,64 @@
+// Connects each screen's callbacks to routes. Screens know nothing of the navigation library.
+import {AboutScreen} from 'app/screens/about/AboutScreen';
+import {CreditsScreen} from 'app/screens/about/CreditsScreen';
+import {BuildScreen} from 'app/screens/build/BuildScreen';
+import {HeroDetailScreen} from 'app/screens/heroDetail/HeroDetailScreen';
+import {HeroPickerScreen} from 'app/screens/heroPicker/HeroPickerScreen';
+import {guardNavigation} from './guardNavigation';
+
+export function HeroPickerRoute({navigation, route}) {
+    const {goBack, navigate, popTo} = guardNavigation(navigation);
+
+    return (
+        <HeroPickerScreen
+            slot={route.params}
+            onBack={goBack}
+            onShowDraft={() => popTo('Tabs')}
+            onShowBuild={() => popTo('Build')}
+            onOpenHero={(heroId) => navigate('HeroDetail', {heroId})}
+        />
+    );
+}
+
+export function BuildRoute({navigation}) {
+    const {goBack, navigate} = guardNavigation(navigation);
+
+    return (
+        <BuildScreen
+            onBack={goBack}
+            onOpenPicker={(slot) => navigate('HeroPicker', slot)}
+            onPrepare={(heroAndLane) => navigate('PreparationEditor', heroAndLane)}
+        />
+    );
+}
+
+export function HeroDetailRoute({navigation, route}) {
+    const {goBack, navigate, push} = guardNavigation(navigation);
+    const {heroId} = route.params;
+
+    return (
+        <HeroDetailScreen
+            heroId={heroId}
+            onBack={goBack}
+            onOpenHero={(relatedHeroId) => push('HeroDetail', {heroId: relatedHeroId})}
+            onAddPreparation={(lane) => navigate('PreparationEditor', {heroId, lane})}
+            onEditPreparation={(preparation) => navigate('PreparationEditor', {preparation})}
+        />
+    );
+}
+
+export function AboutRoute({navigation}) {
+    const {goBack, navigate} = guardNavigation(navigation);
+
+    return (
+        <AboutScreen
+            onBack={goBack}
+            onOpenCredits={() => navigate('Credits')}
+            onOpenPrivacy={() => navigate('Privacy')}
+        />
+    );
+}
+
+export function CreditsRoute({navigation}) {
+    return <CreditsScreen onBack={guardNavigation(navigation).goBack} />;
+}
