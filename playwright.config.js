@@ -24,15 +24,14 @@ module.exports = defineConfig({
         launchOptions: {executablePath, args: ['--font-render-hinting=none']},
     },
     projects: [
-        {name: 'e2e', testDir: 'e2e'},
+        {name: 'e2e', testDir: 'e2e', testIgnore: 'layout/*'},
+        {name: 'layout', testDir: 'e2e/layout', use: {contextOptions: {reducedMotion: 'reduce'}}},
         {
-            name: 'benchmark',
-            testDir: 'benchmarks',
-            testMatch: 'interactions.js',
-            timeout: 300000,
-            use: {viewport: {width: 1280, height: 840}},
+            name: 'screenshots',
+            testDir: 'scripts/screenshots',
+            testMatch: 'capture*.js',
+            use: {deviceScaleFactor: 2, contextOptions: {reducedMotion: 'reduce'}},
         },
-        {name: 'screenshots', testDir: 'scripts/screenshots', testMatch: 'capture*.js', use: {deviceScaleFactor: 2}},
     ],
     webServer: {
         command: `metro serve --config dev/metro.config.js --host 127.0.0.1 --port ${PREVIEW_PORT}`,

@@ -1,7 +1,7 @@
 // Writes the committed images: the README's screenshots and the Overlay tab's illustration.
 import {test} from '@playwright/test';
 import sharp from 'sharp';
-import {captureScene, isPanelScene} from './scenes';
+import {captureScreen, isPanelScene, openScene, showVariant} from './openScene';
 
 const SCENE_NAMES_BY_OUTPUT_PATH = {
     'docs/screenshots/draft.webp': 'draft',
@@ -15,7 +15,9 @@ const SCENE_NAMES_BY_OUTPUT_PATH = {
 for (const [outputPath, sceneName] of Object.entries(SCENE_NAMES_BY_OUTPUT_PATH)) {
     test(outputPath, async ({page}) => {
         const size = isPanelScene(sceneName) ? '780x360' : '360x780';
-        const screenshot = await captureScene(page, {sceneName, language: 'en', size});
+        await openScene(page, sceneName);
+        await showVariant(page, sceneName, {language: 'en', size, fontScale: 1});
+        const screenshot = await captureScreen(page, sceneName);
         await sharp(screenshot).webp({quality: 88}).toFile(outputPath);
     });
 }

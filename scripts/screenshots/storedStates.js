@@ -4,7 +4,7 @@ const HOUR_MS = 3600000;
 const BANS = ['zhuxin', 'hayabusa', 'angela', 'lukas', 'gloo', 'kalea', 'granger', 'arlott'];
 const COMMON_DRAFT = {enemies: ['estes', 'layla', 'fanny', 'valir'], bans: BANS, myIndex: 1};
 
-function createDraftState(allies, allyLanes, overrides) {
+export function createDraftState(allies, allyLanes, overrides) {
     return {draft: createStoredDraft({...COMMON_DRAFT, allies, allyLanes, ...overrides})};
 }
 
@@ -61,3 +61,5 @@ export const PREPARATIONS = Object.fromEntries(
         'popol-and-kupa gold marksman inspire',
     ].map(createPreparationEntry),
 );
+
+export const PREPARED_DRAFT = {...MID_DRAFT, ...PREPARATIONS};

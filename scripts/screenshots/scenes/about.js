@@ -1,0 +1,9 @@
+export function listAboutScenes(t) {
+    const about = t('about.title');
+
+    return {
+        about: {taps: [about]},
+        'about-language': {taps: [about, t('language.title')]},
+        'about-credits': {taps: [about, t('credits.title')]},
+    };
+}
