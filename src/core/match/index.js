@@ -1,1 +1,5 @@
+/** @typedef {import('./summarizeMatch').Match} Match */
+
 export {compareTeamDurations, summarizeHeroDurations} from './durations';
+export {listFreeCounters} from './listFreeCounters';
+export {isMatchReady, MATCHUP_RELATIONS, summarizeMatch} from './summarizeMatch';
