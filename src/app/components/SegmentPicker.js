@@ -5,9 +5,9 @@ import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 /** A row of exclusive choices. Each of `segments` is `{value, icon?, title, subtitle?}`. */
-export function SegmentPicker({segments, selectedValue, onSelect}) {
+export function SegmentPicker({segments, selectedValue, onSelect, style, ...groupProps}) {
     return (
-        <View role="radiogroup" style={styles.picker}>
+        <View role="radiogroup" style={[styles.picker, style]} {...groupProps}>
             {segments.map(({value, icon, title, subtitle}) => {
                 const isSelected = value === selectedValue;
                 const color = isSelected ? 'onAccent' : 'secondary';
