@@ -1,17 +1,9 @@
 import {decodeStoredValue, encodeStoredValue} from 'core/storedValues';
+import {applyTimeout} from './applyTimeout';
 import {createTaskQueue} from './createTaskQueue';
 
 const READ_TIMEOUT_MS = 2000;
 const WRITE_TIMEOUT_MS = 5000;
-
-function applyTimeout(operation, timeoutMs) {
-    let timer;
-    const timeout = new Promise((_, reject) => {
-        timer = setTimeout(() => reject(new Error(`access storage: no result within ${timeoutMs} ms`)), timeoutMs);
-    });
-
-    return Promise.race([operation, timeout]).finally(() => clearTimeout(timer));
-}
 
 /**
  * The only access to the storage. It refuses to write a key that it has not read, and writes reach the storage in call
