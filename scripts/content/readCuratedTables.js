@@ -100,7 +100,7 @@ function readCounterTables(readRows, {heroTags, items, archetypes}) {
     };
 
     return {
-        counterRules: readRows('counter-rules.csv', ['enemy_tag', 'item_id', 'replaces_category', 'weight'], {
+        counterRules: readRows('counter-rules.csv', ['enemy_tag', 'item_id', 'replaces_category', 'archetypes'], {
             ...counterColumns,
             replaces_category: createOptionalParser(createEnumParser(REPLACEABLE_CATEGORIES)),
             is_advisory: parseBoolean,

@@ -59,3 +59,18 @@ describe('an invalid build', () => {
         expect(compileFixture).toThrow('builds.csv, row 3: counter item "cloak" requires role "marksman"');
     });
 });
+
+describe('an invalid counter rule', () => {
+    it.each([
+        ['row 2: a healer rule requires a buy_position of at most 4, got ""', ',,4,1', ',,,1'],
+        ['row 2: a healer rule requires a buy_position of at most 4, got "5"', ',,4,1', ',,5,1'],
+        ['row 2: column "buy_position"', ',,4,1', ',,2,1'],
+        ["row 3: weight 1 must be below the healer rule's 1", '0.5', '1'],
+        ['row 2: an advisory rule replaces nothing', 'attack,,', 'attack,yes,'],
+        ['row 3: expected a replaces_category, or "yes" in is_advisory', 'yes', ''],
+    ])('is rejected with: %s', (expectedMessage, searchText, replacementText) => {
+        editTable(directory, 'counter-rules.csv', searchText, replacementText);
+
+        expect(compileFixture).toThrow(`counter-rules.csv, ${expectedMessage}`);
+    });
+});

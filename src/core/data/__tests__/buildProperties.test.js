@@ -56,7 +56,20 @@ it('keeps the first two items', () => {
 });
 
 it('replaces at most two items', () => {
-    assertEveryBuild(teamArbitrary, ({build, baseBuild}) => countChangedSlots(build.items, baseBuild.items) <= 2);
+    assertEveryBuild(teamArbitrary, ({build, baseBuild}) => {
+        const baseItems = baseBuild.items.map(getItem);
+
+        return build.items.filter((slot) => !baseItems.includes(getItem(slot))).length <= 2;
+    });
+});
+
+it('keeps the order of the items that counter no enemy', () => {
+    assertEveryBuild(teamArbitrary, ({build, baseBuild}) => {
+        const plainSlots = build.items.filter((slot) => slot.counteredEnemyIds.length === 0);
+        const baseSlots = baseBuild.items.filter(({itemId}) => plainSlots.some((slot) => slot.itemId === itemId));
+
+        return countChangedSlots(plainSlots, baseSlots) === 0;
+    });
 });
 
 it('names an enemy for every replacement', () => {
@@ -99,6 +112,12 @@ it('holds exactly one anti-heal item against a healer', () => {
     assertEveryBuild(
         healerTeamArbitrary,
         ({build}) => build.items.filter((slot) => getItem(slot).tags.includes('antiHeal')).length === 1,
+    );
+});
+
+it('buys the anti-heal item by position 4 against a healer', () => {
+    assertEveryBuild(healerTeamArbitrary, ({build}) =>
+        build.items.slice(0, 4).some((slot) => getItem(slot).tags.includes('antiHeal')),
     );
 });
 
