@@ -59,6 +59,13 @@ const RECIPES_BY_KIND = {
         foreground: {0: WHITE, 100: mixColors(colorFrom, WHITE, 0.55)},
         rim: {gradient: {0: WHITE, 100: colorFrom}, opacity: 0.9, width: 7},
     }),
+    talent: ({colorFrom, colorTo}) => ({
+        outline: 'M36 6Q50 -6 64 6Q80 20 94 36Q106 50 94 64Q80 80 64 94Q50 106 36 94Q20 80 6 64Q-6 50 6 36Q20 20 36 6Z',
+        glyphSize: 52,
+        background: {0: colorFrom, 100: colorTo},
+        foreground: {0: WHITE, 100: mixColors(colorFrom, WHITE, 0.55)},
+        rim: {gradient: {0: mixColors(colorFrom, WHITE, 0.55), 100: colorFrom}, opacity: 0.9, width: 6},
+    }),
 };
 
 export const ICON_KINDS = Object.keys(RECIPES_BY_KIND);

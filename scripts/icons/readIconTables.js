@@ -27,7 +27,7 @@ export function readIconTables() {
         keyColumns: ['hero_id'],
     });
     const equipmentRows = readTable('content/icons/equipment.csv', {
-        columns: {kind: createEnumParser(['item', 'emblem', 'spell']), id: parseId, ...APPEARANCE_COLUMNS},
+        columns: {kind: createEnumParser(['item', 'emblem', 'spell', 'talent']), id: parseId, ...APPEARANCE_COLUMNS},
         keyColumns: ['kind', 'id'],
     });
 
