@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {HeroCell} from 'app/components/hero';
-import {gameIconSizes} from 'app/theme';
+import {gameIconSizes, spacing} from 'app/theme';
 import {useIsLandscape} from '../orientation';
 import {CompactTile} from './CompactTile';
 
