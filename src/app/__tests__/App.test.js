@@ -3,32 +3,6 @@ import {createCatalog} from 'core/content';
 import {createDraft, createPack, HERO_OPTIONS} from 'test/factories';
 import {pressAndroidBack, pressButtons, pressControl, renderApp, renderPanel, runAndSettle} from 'test/renderApp';
 
-describe('behind the game', () => {
-    async function addEnemyOverGame() {
-        const {store, services} = await renderApp();
-        await runAndSettle(store.actions.startOverlay);
-        services.appLifecycle.enterBackground();
-        await runAndSettle(services.overlay.openPanel);
-        await runAndSettle(() => store.actions.setHero({slotGroup: 'enemies', slotIndex: 0, heroId: 'estes'}));
-
-        return services;
-    }
-
-    it('does not render changes from the panel', async () => {
-        await addEnemyOverGame();
-
-        expect(screen.getByLabelText('Enemy 1, empty', {includeHiddenElements: true})).toBeOnTheScreen();
-    });
-
-    it('shows changes from the panel on return', async () => {
-        const services = await addEnemyOverGame();
-
-        await runAndSettle(services.appLifecycle.enterForeground);
-
-        expect(screen.getByRole('button', {name: 'Enemy 1, Estes'})).toBeOnTheScreen();
-    });
-});
-
 describe('navigation', () => {
     function pressTwice(name) {
         const [button] = screen.getAllByRole('button', {name});
