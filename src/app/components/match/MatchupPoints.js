@@ -1,0 +1,16 @@
+import {useLocalization} from 'app/i18n';
+import {Text} from '../Text';
+
+/** A matchup's signed points. Renders nothing when `points` is null. */
+export function MatchupPoints({points, variant = 'figure', ...textProps}) {
+    const {formatPoints} = useLocalization();
+    if (points === null) {
+        return null;
+    }
+
+    return (
+        <Text variant={variant} color={points < 0 ? 'enemy' : 'positive'} {...textProps}>
+            {formatPoints(points)}
+        </Text>
+    );
+}

@@ -1,0 +1,1 @@
+export {PointsNote} from './PointsNote';
