@@ -4,6 +4,7 @@ export function listAboutScenes(t) {
     return {
         about: {taps: [about]},
         'about-language': {taps: [about, t('language.title')]},
+        'about-privacy': {taps: [about, t('privacy.title')]},
         'about-credits': {taps: [about, t('credits.title')]},
     };
 }

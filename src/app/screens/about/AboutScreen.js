@@ -3,10 +3,11 @@ import {DetailRow, Glow, Icon, Logo, ScreenHeader, Text} from 'app/components';
 import {useLocalization} from 'app/i18n';
 import {Screen} from 'app/screenComponents';
 import {useAppState, useCatalog} from 'app/store';
-import {colors, layout, spacing} from 'app/theme';
+import {layout, spacing} from 'app/theme';
 import {LanguageSetting} from './LanguageSetting';
+import {Statement} from './Statement';
 
-export function AboutScreen({onBack, onOpenCredits}) {
+export function AboutScreen({onBack, onOpenCredits, onOpenPrivacy}) {
     const {t, formatDate} = useLocalization();
     const appVersion = useAppState((state) => state.appVersion);
     const {version, statisticsDate, gamePatch} = useCatalog().pack;
@@ -27,14 +28,16 @@ export function AboutScreen({onBack, onOpenCredits}) {
                         {t('about.version', {version: appVersion})}
                     </Text>
                 </View>
-                <View style={styles.disclaimer}>
-                    <Text role="heading" variant="heading" color="accent">
-                        {t('about.disclaimerTitle')}
-                    </Text>
-                    <Text color="secondary">{t('about.disclaimer')}</Text>
-                </View>
+                <Statement title={t('about.disclaimerTitle')} description={t('about.disclaimer')} />
                 <View style={styles.rows}>
-                    <DetailRow icon="shield-lock-outline" hasDivider {...t('about.privacy')} />
+                    <DetailRow
+                        icon="shield-lock-outline"
+                        hasDivider
+                        title={t('privacy.title')}
+                        description={t('about.privacyNote')}
+                        onPress={onOpenPrivacy}>
+                        <Icon name="chevron-right" color="muted" />
+                    </DetailRow>
                     <DetailRow icon="eye-off-outline" hasDivider {...t('about.gameAccess')} />
                     <LanguageSetting />
                     <DetailRow
@@ -61,6 +64,5 @@ const styles = StyleSheet.create({
     enemyGlow: {right: -220, top: -10, width: 480, height: 330},
     brand: {paddingTop: spacing.lg, paddingBottom: spacing.xl},
     appName: {marginTop: spacing.sm},
-    disclaimer: {gap: spacing.xs, padding: spacing.lg, backgroundColor: colors.surface},
     rows: {paddingHorizontal: spacing.lg, paddingVertical: spacing.sm},
 });

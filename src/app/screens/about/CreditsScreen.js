@@ -1,8 +1,8 @@
-import {ScrollView, StyleSheet} from 'react-native';
-import {DetailRow, ScreenHeader} from 'app/components';
+import {ScrollView} from 'react-native';
+import {ScreenHeader} from 'app/components';
 import {useLocalization} from 'app/i18n';
 import {Screen} from 'app/screenComponents';
-import {spacing} from 'app/theme';
+import {TextSection} from './TextSection';
 
 const ICONS_BY_TOPIC = {
     data: 'database-outline',
@@ -19,20 +19,9 @@ export function CreditsScreen({onBack}) {
             <ScreenHeader title={t('credits.title')} onBack={onBack} />
             <ScrollView>
                 {Object.entries(ICONS_BY_TOPIC).map(([topic, icon]) => (
-                    <DetailRow
-                        key={topic}
-                        icon={icon}
-                        iconColor="accent"
-                        hasDivider
-                        style={styles.row}
-                        {...t(`credits.${topic}`)}
-                    />
+                    <TextSection key={topic} icon={icon} {...t(`credits.${topic}`)} />
                 ))}
             </ScrollView>
         </Screen>
     );
 }
-
-const styles = StyleSheet.create({
-    row: {alignItems: 'flex-start', marginHorizontal: spacing.lg, paddingVertical: spacing.lg},
-});
