@@ -3,26 +3,30 @@ import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import {AppProviders} from 'app/AppProviders';
 import {colors, radius} from 'app/theme';
-import {LandscapeContext} from './orientation';
 import {PanelRouter} from './PanelRouter';
+import {TimeBar} from './TimeBar';
+import {getPanelLayout, PanelLayoutContext} from './usePanelLayout';
 
-const MIN_LANDSCAPE_WIDTH = 260;
+/** The width assumed before the first layout: a landscape panel on a typical phone. */
+const INITIAL_WIDTH = 351;
 
 /** The root of the panel's React surface. It fills the native window and takes its layout from that window's width. */
 export function OverlayPanel({store}) {
-    const [isLandscape, setIsLandscape] = useState(true);
-    // The surface stays mounted between openings, so this key returns it to the draft view.
+    const [width, setWidth] = useState(INITIAL_WIDTH);
+    const panelLayout = getPanelLayout(width);
+    // The surface stays mounted between openings, so this key returns it to its opening view.
     const panelCloseCount = useStore(store, (state) => state.overlay.panelCloseCount);
 
     return (
         <View
             testID="overlay-panel"
-            onLayout={(event) => setIsLandscape(event.nativeEvent.layout.width >= MIN_LANDSCAPE_WIDTH)}
-            style={[styles.panel, isLandscape ? styles.landscape : styles.portrait]}>
+            onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+            style={[styles.panel, panelLayout.isLandscape ? styles.landscape : styles.portrait]}>
             <AppProviders store={store}>
-                <LandscapeContext value={isLandscape}>
+                <PanelLayoutContext value={panelLayout}>
+                    <TimeBar />
                     <PanelRouter key={panelCloseCount} />
-                </LandscapeContext>
+                </PanelLayoutContext>
             </AppProviders>
         </View>
     );

@@ -1,7 +1,5 @@
-import {createContext, useContext} from 'react';
-
-export const LandscapeContext = createContext(true);
+import {usePanelLayout} from './usePanelLayout';
 
 export function useIsLandscape() {
-    return useContext(LandscapeContext);
+    return usePanelLayout().isLandscape;
 }

@@ -96,7 +96,7 @@ describe.each([
     it('shows the time left under 15 minutes', async () => {
         await openPanel({trialAgeHours: 23.8});
 
-        expect(screen.getByText('12 min left')).toBeOnTheScreen();
+        expect(screen.getByText('Overlay: 12 min left')).toBeOnTheScreen();
     });
 
     it('shows no time at 15 minutes', async () => {

@@ -14,7 +14,7 @@ export function PanelBuildButton({router, renderBuild}) {
         return (
             <Touchable
                 aria-label={t('build.ofHero', {hero: getHeroName(build.heroId)})}
-                onPress={router.showBuild}
+                onPress={router.showMatch}
                 style={styles.strip}>
                 {renderBuild(build)}
             </Touchable>
