@@ -1,59 +1,85 @@
 import {hasHeroTag} from 'core/content';
-import {listHeroIds, listOpenLanes, TEAM_SIZE} from 'core/draft';
-import {suggestPicks} from './suggestPicks';
+import {findPickPlacement, listHeroIds, listOpenLanes} from 'core/draft';
+import {getPhysicalPercent} from './getPhysicalPercent';
+import {rankPicks} from './suggestPicks';
 
-/** @import {Catalog, Lane, RankBand} from 'core/content' */
+/** @import {Lane, RankBand} from 'core/content' */
+/** @import {DraftContext} from 'core/draft' */
 
 const MIN_ALLY_COUNT = 3;
-const PHYSICAL_SHARE_BY_DAMAGE_TYPE = {physical: 1, mixed: 0.5, magic: 0};
+const MAX_DAMAGE_TYPE_PERCENT = 80;
 
 /**
  * @typedef {object} TeamGap
- * @property {'frontline' | 'magic' | 'physical' | 'crowdControl' | 'openLanes'} type
- * @property {string | null} heroId The best-scoring free hero that closes the gap; null for a full team.
+ * @property {'frontline' | 'crowdControl' | 'mostlyPhysical' | 'mostlyMagic' | 'openLanes'} type
+ * @property {string | null} heroId The best-scoring free hero that closes the gap in an open lane, if there is one.
+ * @property {Lane | null} lane That open lane, which is the filter to pass to `addPick`.
  */
 
 /**
- * Reports the allies' damage mix and gaps, or null with fewer than three allies.
- *
- * @param {{catalog: Catalog, draft: import('core/draft').DraftState, rankBand: RankBand}} options
- * @returns {{physicalPercent: number, openLanes: Lane[], gaps: TeamGap[]} | null}
+ * @typedef {object} TeamCheck
+ * @property {number} physicalPercent
+ * @property {boolean} isDamageBalanced
+ * @property {Lane[]} openLanes
+ * @property {TeamGap[]} gaps Most important first.
  */
-export function checkTeam({catalog, draft, rankBand}) {
-    const allies = listHeroIds(draft, 'allies').map((heroId) => catalog.heroesById.get(heroId));
-    if (allies.length < MIN_ALLY_COUNT) {
+
+function lacksTag(catalog, heroIds, tag) {
+    return !heroIds.some((heroId) => hasHeroTag(catalog, heroId, tag));
+}
+
+function isMostlyPhysical(catalog, heroIds) {
+    return getPhysicalPercent(catalog, heroIds) > MAX_DAMAGE_TYPE_PERCENT;
+}
+
+function isMostlyMagic(catalog, heroIds) {
+    return 100 - getPhysicalPercent(catalog, heroIds) > MAX_DAMAGE_TYPE_PERCENT;
+}
+
+const COMPOSITION_GAPS = [
+    {type: 'frontline', hasGap: (catalog, heroIds) => lacksTag(catalog, heroIds, 'frontline')},
+    {type: 'crowdControl', hasGap: (catalog, heroIds) => lacksTag(catalog, heroIds, 'crowdControl')},
+    {type: 'mostlyPhysical', hasGap: isMostlyPhysical},
+    {type: 'mostlyMagic', hasGap: isMostlyMagic},
+];
+
+/** Returns the hero's first lane that a pick under that lane's filter would fill, or undefined. */
+function findFillableLane({catalog, draft, heroId, myHeroes}) {
+    return catalog.heroesById
+        .get(heroId)
+        .lanes.find((lane) => findPickPlacement({catalog, draft, heroId, lane, myHeroes})?.filledLane === lane);
+}
+
+/**
+ * Reports the allies' damage mix and gaps.
+ *
+ * @param {DraftContext & {rankBand: RankBand, myHeroes?: Map<string, Lane[]>}} options
+ * @returns {TeamCheck | null} Null with fewer than three allies.
+ */
+export function checkTeam({catalog, draft, rankBand, myHeroes}) {
+    const allyIds = listHeroIds(draft, 'allies');
+    if (allyIds.length < MIN_ALLY_COUNT) {
         return null;
     }
-
-    const unmetRequirements = [
-        {type: 'frontline', isMetBy: (hero) => hasHeroTag(catalog, hero.id, 'frontline')},
-        {type: 'magic', isMetBy: (hero) => hero.damageType !== 'physical'},
-        {type: 'physical', isMetBy: (hero) => hero.damageType !== 'magic'},
-        {type: 'crowdControl', isMetBy: (hero) => hasHeroTag(catalog, hero.id, 'crowdControl')},
-    ].filter(({isMetBy}) => !allies.some(isMetBy));
-
     const openLanes = listOpenLanes(draft);
-    if (openLanes.length > 0) {
-        unmetRequirements.push({
-            type: 'openLanes',
-            isMetBy: (hero) => hero.lanes.some((lane) => openLanes.includes(lane)),
-        });
+    const heroes = catalog.heroes.filter((hero) => hero.lanes.some((lane) => openLanes.includes(lane)));
+    const candidateIds = rankPicks({catalog, draft, rankBand, heroes}).map(({heroId}) => heroId);
+
+    function createGap(type, closesGap) {
+        const findLane = (heroId) => findFillableLane({catalog, draft, heroId, myHeroes});
+        const heroId = candidateIds.find((candidateId) => closesGap(candidateId) && findLane(candidateId));
+
+        return heroId ? {type, heroId, lane: findLane(heroId)} : {type, heroId: null, lane: null};
     }
 
-    function findBestHeroId(isMetBy) {
-        const candidateHeroIds = catalog.heroes.filter(isMetBy).map((hero) => hero.id);
-
-        return suggestPicks({catalog, draft, rankBand, candidateHeroIds})[0]?.heroId ?? null;
-    }
-
-    const physicalShareSum = allies.reduce((sum, hero) => sum + PHYSICAL_SHARE_BY_DAMAGE_TYPE[hero.damageType], 0);
+    const compositionGaps = COMPOSITION_GAPS.filter(({hasGap}) => hasGap(catalog, allyIds)).map(({type, hasGap}) =>
+        createGap(type, (heroId) => !hasGap(catalog, [...allyIds, heroId])),
+    );
 
     return {
-        physicalPercent: Math.round((100 * physicalShareSum) / allies.length),
+        physicalPercent: getPhysicalPercent(catalog, allyIds),
+        isDamageBalanced: !isMostlyPhysical(catalog, allyIds) && !isMostlyMagic(catalog, allyIds),
         openLanes,
-        gaps: unmetRequirements.map(({type, isMetBy}) => ({
-            type,
-            heroId: allies.length === TEAM_SIZE ? null : findBestHeroId(isMetBy),
-        })),
+        gaps: openLanes.length === 0 ? compositionGaps : [...compositionGaps, createGap('openLanes', () => true)],
     };
 }

@@ -8,6 +8,7 @@ const MIN_ENEMY_COUNT_BY_TAG = {
     burstMage: 2,
     physicalBurst: 2,
     sustainedMagic: 2,
+    selfHealer: 2,
     shielder: 2,
     highHp: 2,
     attackSpeed: 2,

@@ -1,75 +1,52 @@
 import {indexSlotGroupsByHeroId} from 'core/draft';
 
 export const TIER_SCORES = {S: 1, A: 0.8, B: 0.6, C: 0.4, D: 0.2};
+export const SUGGESTION_COUNT = 5;
 
-const SUGGESTION_COUNT = 5;
 const SCORE_TOLERANCE = 1e-9;
 
-/**
- * Maps a hero to the share of `draftedIds` whose related heroes include it; a hero that is absent has a share of 0.
- * Counting from the few drafted heroes avoids a list search for each hero of the roster.
- */
-export function indexSharesByHeroId(draftedIds, getRelatedIds) {
-    const sharesByHeroId = new Map();
-    draftedIds.forEach((draftedId) => {
-        new Set(getRelatedIds(draftedId)).forEach((heroId) => {
-            sharesByHeroId.set(heroId, (sharesByHeroId.get(heroId) ?? 0) + 1 / draftedIds.length);
-        });
-    });
-
-    return sharesByHeroId;
+/** Returns the share of `draftedIds` that are in `relatedIds`, or 0 when no hero is drafted. */
+export function getShare(draftedIds, relatedIds) {
+    return draftedIds.length === 0 ? 0 : intersectIds(draftedIds, relatedIds).length / draftedIds.length;
 }
 
-function ranksBefore(candidate, other) {
-    if (Math.abs(candidate.score - other.score) > SCORE_TOLERANCE) {
-        return candidate.score > other.score;
+/** Returns the `heroIds` that are in `relatedIds`, in the order of `heroIds`. */
+export function intersectIds(heroIds, relatedIds) {
+    return heroIds.filter((heroId) => relatedIds.includes(heroId));
+}
+
+/** Returns the name of the largest weighted term. Any other term wins a tie with the tier. */
+export function findReasonType(terms) {
+    const largestTerm = Math.max(...Object.values(terms));
+
+    return Object.keys(terms).find((name) => name !== 'tier' && terms[name] >= largestTerm - SCORE_TOLERANCE) ?? 'tier';
+}
+
+function compareCandidates(first, second) {
+    if (Math.abs(first.score - second.score) > SCORE_TOLERANCE) {
+        return second.score - first.score;
     }
-    if (candidate.tierRow.winRate !== other.tierRow.winRate) {
-        return candidate.tierRow.winRate > other.tierRow.winRate;
+    if (first.tierRow.winRate !== second.tierRow.winRate) {
+        return second.tierRow.winRate - first.tierRow.winRate;
     }
 
-    return candidate.heroId < other.heroId;
-}
-
-/** On a tie, returns the first index. */
-function findLargestTermIndex(terms) {
-    return terms.findIndex((term) => term >= Math.max(...terms) - SCORE_TOLERANCE);
-}
-
-function addNumbers(sum, value) {
-    return sum + value;
+    return first.heroId < second.heroId ? -1 : 1;
 }
 
 /**
- * Returns the five free heroes with the highest sum of the weighted terms that `getTerms(hero, tierRow)` lists.
- * `reasonTypes` names those terms, in the same order.
- * Keeps only the top five while scanning, which is cheaper than sorting the roster.
+ * Returns the free heroes among `heroes`, best first. A hero's score is the sum of the named, weighted terms that
+ * `getTerms(hero, tierRow)` returns.
  */
-export function rankFreeHeroes({catalog, draft, rankBand, heroes, reasonTypes, getTerms}) {
-    const usedHeroes = indexSlotGroupsByHeroId(draft);
-    const tierRows = catalog.tierRowsByBand[rankBand];
-    const topCandidates = [];
-    let qualifyingScore = 0;
+export function rankFreeHeroes({catalog, draft, rankBand, heroes, getTerms}) {
+    const slotGroupsByHeroId = indexSlotGroupsByHeroId(draft);
 
-    heroes.forEach((hero) => {
-        const tierRow = tierRows.get(hero.id);
-        const terms = getTerms(hero, tierRow);
-        const score = terms.reduce(addNumbers);
-        if (score < qualifyingScore - SCORE_TOLERANCE || usedHeroes.has(hero.id)) {
-            return;
-        }
+    return heroes
+        .filter((hero) => !slotGroupsByHeroId.has(hero.id))
+        .map((hero) => {
+            const tierRow = catalog.tierRowsByBand[rankBand].get(hero.id);
+            const terms = getTerms(hero, tierRow);
 
-        const candidate = {heroId: hero.id, score, tierRow, terms};
-        const rankIndex = topCandidates.findLastIndex((other) => ranksBefore(other, candidate)) + 1;
-        topCandidates.splice(rankIndex, 0, candidate);
-        topCandidates.splice(SUGGESTION_COUNT);
-        qualifyingScore = topCandidates[SUGGESTION_COUNT - 1]?.score ?? 0;
-    });
-
-    return topCandidates.map(({heroId, score, tierRow, terms}) => ({
-        heroId,
-        score,
-        tierRow,
-        reasonType: reasonTypes[findLargestTermIndex(terms)],
-    }));
+            return {heroId: hero.id, tierRow, terms, score: Object.values(terms).reduce((sum, term) => sum + term)};
+        })
+        .sort(compareCandidates);
 }

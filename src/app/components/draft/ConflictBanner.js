@@ -1,40 +1,34 @@
 import {StyleSheet, View} from 'react-native';
 import {Icon, Text, Touchable} from 'app/components';
-import {useLocalization} from 'app/i18n';
-import {useActions, useDraftContext} from 'app/store';
+import {useLaneConflict} from 'app/hooks/useLaneConflict';
 import {colors, iconSizes, layout, radius, spacing} from 'app/theme';
-import {findLaneFix} from 'core/draft';
 
-/** Names the lanes of `conflicts`. A tap applies the fix, or calls `onEditLane(slotIndex)` when there is none. */
-export function ConflictBanner({conflicts, onEditLane, style}) {
-    const {t, getHeroName, joinWords} = useLocalization();
-    const {applyLaneFix} = useActions();
-    const {catalog, draft} = useDraftContext();
-    const moves = findLaneFix({catalog, draft});
-    const {slotIndexes} = conflicts[0];
-    const getAllyName = (slotIndex) => getHeroName(draft.allies[slotIndex]);
-    const laneNames = conflicts.map(({lane}) => t(`lanes.${lane}`)).join(', ');
+/** Names the lanes in conflict. A tap applies the fix, or calls `onEditLane(slotIndex)` when there is none. */
+export function ConflictBanner({onEditLane, style}) {
+    const conflict = useLaneConflict();
+    if (conflict === null) {
+        return null;
+    }
+    const {title, fixLabel, applyFix, hint, slotIndex} = conflict;
 
     return (
         <Touchable
             aria-live="polite"
-            onPress={moves.length > 0 ? applyLaneFix : () => onEditLane(slotIndexes.at(-1))}
+            onPress={fixLabel ? applyFix : () => onEditLane(slotIndex)}
             style={[layout.spreadRow, styles.banner, style]}>
             <View style={[layout.tightRow, layout.shrink]}>
                 <Icon name="alert" size={iconSizes.lg} color="text" />
                 <Text variant="heading" style={layout.shrink}>
-                    {t('conflict.title', {count: conflicts.length, lanes: laneNames})}
+                    {title}
                 </Text>
             </View>
-            {moves.length > 0 ? (
+            {fixLabel ? (
                 <Text variant="label" color="background" style={styles.fix}>
-                    {moves.length === 1
-                        ? t('conflict.move', {hero: getAllyName(moves[0].slotIndex), lane: t(`lanes.${moves[0].lane}`)})
-                        : t('conflict.fixAll')}
+                    {fixLabel}
                 </Text>
             ) : (
                 <Text variant="caption" style={styles.hint}>
-                    {t('conflict.hint', {heroes: joinWords(slotIndexes.map(getAllyName), 'or')})}
+                    {hint}
                 </Text>
             )}
         </Touchable>

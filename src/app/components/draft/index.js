@@ -1,5 +1,7 @@
 export {ConflictBanner} from './ConflictBanner';
+export {DamageMixBar} from './DamageMixBar';
 export {LaneTiles} from './LaneTiles';
 export {ResetConfirmation} from './ResetConfirmation';
 export {SlotCount} from './SlotCount';
 export {TeamSlotContent} from './TeamSlotContent';
+export {THREAT_ICONS} from './threatIcons';

@@ -11,7 +11,7 @@ export const LaneChip = memo(function LaneChip({slotIndex, onEditLane}) {
     const {t, getSlotName} = useLocalization();
     const {lane, hasConflict} = useAllyLane(slotIndex);
     const laneName = lane && t(`lanes.${lane}`);
-    const stateLabel = hasConflict ? t('conflict.title', {count: 1, lanes: laneName}) : (laneName ?? t('slot.empty'));
+    const stateLabel = hasConflict ? t('conflict.oneLane', {lane: laneName}) : (laneName ?? t('slot.empty'));
     const slotLabel = t('lane.ofSlot', {name: getSlotName({slotGroup: 'allies', slotIndex})});
 
     return (

@@ -1,18 +1,18 @@
 import {View} from 'react-native';
 import {Button, DetailRow, IconLabel} from 'app/components';
+import {DamageMixBar} from 'app/components/draft';
 import {useLocalization} from 'app/i18n';
 import {Sheet} from 'app/screenComponents';
 import {useDraft} from 'app/store';
 import {layout} from 'app/theme';
 import {listHeroIds} from 'core/draft';
-import {DamageMixBar} from './DamageMixBar';
 import {TeamGapRow} from './TeamGapRow';
 
 export function TeamCheckSheet({teamCheck, onClose}) {
     const {t, joinHeroNames} = useLocalization();
     const allyIds = listHeroIds(useDraft(), 'allies');
     const {physicalPercent, gaps, openLanes} = teamCheck;
-    const hasDamageGap = gaps.some(({type}) => type === 'magic' || type === 'physical');
+    const hasDamageGap = !teamCheck.isDamageBalanced;
 
     return (
         <Sheet title={t('teamCheck.title')} note={joinHeroNames(allyIds)} onClose={onClose}>

@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {Icon, IconLabel, Text, Touchable} from 'app/components';
+import {DamageMixBar} from 'app/components/draft';
 import {useLocalization} from 'app/i18n';
 import {useDraftContext} from 'app/store';
 import {colors, iconSizes, layout, radius, spacing} from 'app/theme';
 import {checkTeam} from 'core/suggestions';
-import {DamageMixBar} from './DamageMixBar';
 import {TeamCheckSheet} from './TeamCheckSheet';
 
 function describeFirstGap({gaps, openLanes}, t) {

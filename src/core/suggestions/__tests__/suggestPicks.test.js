@@ -24,8 +24,8 @@ it('sums the four weighted terms', () => {
 it('names the heroes behind each term', () => {
     expect(suggestForDraft({draft: MID_DRAFT})[0]).toMatchObject({
         heroId: 'khufra',
-        beatenEnemyIds: ['fanny', 'layla'],
-        strongerEnemyIds: ['valir'],
+        counteredEnemyIds: ['fanny', 'layla'],
+        counteringEnemyIds: ['valir'],
         pairedAllyIds: ['kagura'],
         filledLane: 'roam',
     });
@@ -80,6 +80,84 @@ it('filters by lane', () => {
     expect(suggestHeroIds({lane: 'exp'})).toEqual(['chou', 'terizla']);
 });
 
-it('filters by candidate ids', () => {
-    expect(suggestHeroIds({candidateHeroIds: ['layla', 'dropped']})).toEqual(['layla']);
+it.each([
+    ['S', 0.5],
+    ['A', 0.42],
+    ['B', 0.34],
+    ['C', 0.26],
+    ['D', 0.18],
+])('scores tier %s as %d on an empty draft', (tier, score) => {
+    expect(suggestForDraft({heroes: [{id: 'miya', tier}]})[0].score).toBeCloseTo(score, 9);
+});
+
+it('gives no lane term to a hero whose lanes are taken', () => {
+    const [layla] = suggestForDraft({draft: {allies: ['miya'], allyLanes: ['gold']}, lane: 'gold'});
+
+    expect(layla.score).toBeCloseTo(0.08, 9);
+});
+
+it('gives counters as the reason when they outweigh the tier', () => {
+    expect(suggestForDraft({draft: {enemies: ['khufra']}})[0]).toMatchObject({heroId: 'valir', reasonType: 'counter'});
+});
+
+it('names the lane that the pick would put the hero in', () => {
+    const heroes = [{id: 'chou', lanes: ['exp', 'roam']}];
+
+    expect(suggestForDraft({heroes, draft: {allyLanes: [null, 'roam'], laneManual: [false, true]}})[0].filledLane).toBe(
+        'roam',
+    );
+});
+
+describe('with my heroes', () => {
+    const myHeroes = new Map([
+        ['layla', ['gold']],
+        ['terizla', ['exp', 'mid']],
+    ]);
+    const MY_SLOT_FILLED = {allies: ['kagura'], allyLanes: ['mid']};
+
+    it('lists them first, in score order, before the best other heroes', () => {
+        expect(suggestHeroIds({myHeroes, isMyHeroesFirst: true})).toEqual([
+            'terizla',
+            'layla',
+            'khufra',
+            'fanny',
+            'ling',
+        ]);
+    });
+
+    it('lists only those that pass the lane filter', () => {
+        expect(suggestHeroIds({myHeroes, isMyHeroesFirst: true, lane: 'gold'})).toEqual(['layla', 'miya']);
+    });
+
+    it('keeps the score order while the setting is off', () => {
+        expect(suggestHeroIds({myHeroes, lane: 'gold'})).toEqual(['miya', 'layla']);
+    });
+
+    it('keeps the score order once my slot has a hero', () => {
+        expect(suggestHeroIds({myHeroes, isMyHeroesFirst: true, lane: 'gold', draft: MY_SLOT_FILLED})).toEqual([
+            'miya',
+            'layla',
+        ]);
+    });
+
+    it('marks them while my slot is empty', () => {
+        expect(suggestForDraft({myHeroes, lane: 'gold'}).map(({isMyHero}) => isMyHero)).toEqual([false, true]);
+    });
+
+    it('marks none once my slot has a hero', () => {
+        expect(suggestForDraft({myHeroes, lane: 'gold', draft: MY_SLOT_FILLED}).map(({isMyHero}) => isMyHero)).toEqual([
+            false,
+            false,
+        ]);
+    });
+
+    it('passes a prepared lane through the filter', () => {
+        expect(suggestHeroIds({myHeroes, lane: 'mid'})).toEqual(['kagura', 'valir', 'terizla']);
+    });
+
+    it('does not score a prepared lane as an open lane', () => {
+        const draft = {allies: [null, 'chou'], allyLanes: [null, 'exp']};
+
+        expect(suggestForDraft({myHeroes, isMyHeroesFirst: true, lane: 'mid', draft})[0].score).toBeCloseTo(0.16, 9);
+    });
 });

@@ -112,7 +112,7 @@ describe('suggestions', () => {
         await renderApp({draft: {allies: ['kagura'], allyLanes: ['mid'], enemies: ['fanny', 'layla', 'valir']}});
 
         expectButton(
-            'Pick Khufra. Top tier at your rank. Beats Fanny, Layla. Weak to Valir. Pairs with Kagura. Fills Roam',
+            'Pick Khufra. Top tier at your rank. Counters Fanny, Layla. Weak to Valir. Pairs with Kagura. Fills Roam',
         );
     });
 
