@@ -1,14 +1,26 @@
+import {useLayoutEffect, useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {useLocalization} from 'app/i18n';
-import {useActions} from 'app/store';
+import {useActions, useCatalog} from 'app/store';
 import {colors, iconSizes} from 'app/theme';
 import {Button} from './Button';
 import {EmptyState} from './EmptyState';
 import {Icon} from './Icon';
 
+/** Rejects the pack that failed to render, and retries by itself once another pack is in use. */
 export function RecoveryView({onRetry}) {
     const {t} = useLocalization();
-    const {resetDraft} = useActions();
+    const {rejectPack, resetDraft} = useActions();
+    const {pack} = useCatalog();
+    const [failedPack] = useState(pack);
+
+    useLayoutEffect(() => {
+        if (pack === failedPack) {
+            rejectPack(failedPack);
+        } else {
+            onRetry();
+        }
+    }, [pack, failedPack, rejectPack, onRetry]);
 
     function handleReset() {
         resetDraft();

@@ -15,6 +15,7 @@ export {IconButton} from './IconButton';
 export {IconLabel} from './IconLabel';
 export {LaneLabel} from './LaneLabel';
 export {Logo} from './Logo';
+export {MyHeroesFirstRow} from './MyHeroesFirstRow';
 export {Notice} from './Notice';
 export {OptionRow} from './OptionRow';
 export {RateBar} from './RateBar';

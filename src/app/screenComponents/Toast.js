@@ -1,62 +1,50 @@
-import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Icon, Text, Touchable} from 'app/components';
 import {useLocalization} from 'app/i18n';
-import {useActions, useAppState} from 'app/store';
-import {colors, layout, radius, sizes, spacing} from 'app/theme';
+import {useActions, useAppState, useCatalog} from 'app/store';
+import {sizes, spacing} from 'app/theme';
+import {ToastBar} from './ToastBar';
 
-const DURATION_MS = 4000;
-const TAB_BAR_OFFSET = sizes.bar + spacing.lg;
-// The Preparation tab, where Undo appears, has its Add button above the tab bar.
-const FOOTER_OFFSET = TAB_BAR_OFFSET + sizes.bar + spacing.sm;
+// Clears the tab bar and a button above it, such as the Preparation tab's Add.
+const BOTTOM_OFFSET = 2 * sizes.bar + spacing.xl;
 
+/** The store's current message, and the offer to undo deletions, which no other message replaces. */
 export function Toast() {
-    const {t} = useLocalization();
+    const {t, getHeroName} = useLocalization();
     const insets = useSafeAreaInsets();
+    const catalog = useCatalog();
     const toast = useAppState((state) => state.toast);
-    const {dismissToast, restorePreparation} = useActions();
+    const deletedPreparations = useAppState((state) => state.deletedPreparations);
+    const {restorePreparations} = useActions();
+    const otherCount = deletedPreparations.length - 1;
 
-    useEffect(() => {
-        const timer = toast && setTimeout(dismissToast, DURATION_MS);
-
-        return () => clearTimeout(timer);
-    }, [toast, dismissToast]);
-
-    if (toast === null) {
-        return null;
+    // A new pack can drop the hero while its message is displayed.
+    function getNames({heroId, lane}) {
+        return {hero: catalog.heroesById.has(heroId) ? getHeroName(heroId) : heroId, lane: t(`lanes.${lane}`)};
     }
-    const {type, deletedPreparation} = toast;
-    const bottom = insets.bottom + (deletedPreparation ? FOOTER_OFFSET : TAB_BAR_OFFSET);
 
     return (
-        <View role="alert" aria-live="polite" style={[layout.row, styles.toast, {bottom}]}>
-            <Icon name={type === 'preparationDeleted' ? 'trash-can' : 'alert-circle'} color="background" />
-            <Text color="background" style={styles.message}>
-                {t(`toasts.${type}`)}
-            </Text>
-            {deletedPreparation && (
-                <Touchable
-                    onPress={() => restorePreparation(deletedPreparation)}
-                    style={[layout.center, styles.action]}>
-                    <Text variant="name" color="allyPlate">
-                        {t('common.undo')}
-                    </Text>
-                </Touchable>
+        <View style={[styles.stack, {bottom: insets.bottom + BOTTOM_OFFSET}]}>
+            {toast && (
+                <ToastBar
+                    icon={toast.type === 'preparationSaved' ? 'check-circle' : 'alert-circle'}
+                    message={t(`toasts.${toast.type}`, toast.preparation && getNames(toast.preparation))}
+                />
+            )}
+            {deletedPreparations.length > 0 && (
+                <ToastBar
+                    icon="trash-can"
+                    message={t(otherCount > 0 ? 'toasts.preparationsDeleted' : 'toasts.preparationDeleted', {
+                        ...getNames(deletedPreparations.at(-1)),
+                        otherCount,
+                    })}
+                    onUndo={restorePreparations}
+                />
             )}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    toast: {
-        position: 'absolute',
-        left: spacing.md,
-        right: spacing.md,
-        paddingHorizontal: spacing.md,
-        borderRadius: radius.button,
-        backgroundColor: colors.text,
-    },
-    message: {flex: 1, paddingVertical: spacing.md},
-    action: {minHeight: sizes.touchTarget, paddingHorizontal: spacing.sm},
+    stack: {position: 'absolute', left: spacing.md, right: spacing.md, gap: spacing.sm},
 });

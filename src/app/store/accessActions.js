@@ -10,19 +10,25 @@ export function createAccessActions({store, services, bindStoredValue}) {
         const deviceTimeMs = services.clock.getDeviceTimeMs();
         const elapsedRealtimeMs = await services.clock.getElapsedRealtimeMs();
 
-        await storedAccess.applyAutomaticChange(() => {
-            const access = recordClockReading(store.getState().access, {deviceTimeMs, elapsedRealtimeMs});
-            store.setState({access, deviceTimeMs});
-        });
+        return {deviceTimeMs, elapsedRealtimeMs};
+    }
+
+    function recordReading(reading) {
+        const access = recordClockReading(store.getState().access, reading);
+        store.setState({access, deviceTimeMs: reading.deviceTimeMs});
     }
 
     return {
         loadAccess: storedAccess.synchronize,
 
-        /** Records a clock reading, then applies the optional `changeAccess`, which follows from a player's action. */
+        /** Records a clock reading in the state only, for a countdown. */
+        refreshAccess: () => enqueueUpdate(async () => recordReading(await readClocks())),
+
+        /** Saves a clock reading, then applies the optional `changeAccess`, which follows from a player's action. */
         updateAccess(changeAccess) {
             return enqueueUpdate(async () => {
-                await readClocks();
+                const reading = await readClocks();
+                await storedAccess.applyAutomaticChange(() => recordReading(reading));
                 if (changeAccess) {
                     await storedAccess.applyPlayerChange(() => {
                         store.setState(({access}) => ({access: changeAccess(access)}));

@@ -4,7 +4,7 @@ import {createAccessActions} from './accessActions';
 import {createContentActions, INITIAL_CONTENT_STATE} from './contentActions';
 import {createRepository} from './createRepository';
 import {createValueBinding} from './createValueBinding';
-import {createDraftActions} from './draftActions';
+import {createDraftActions, INITIAL_DRAFT_STATE} from './draftActions';
 import {createHeroPoolActions} from './heroPoolActions';
 import {createOverlayActions, INITIAL_OVERLAY_STATE} from './overlayActions';
 import {createPreparationActions, INITIAL_PREPARATION_STATE} from './preparationActions';
@@ -17,8 +17,7 @@ function createInitialState(services) {
         /** True from a panel opening over another app until this app returns to the foreground. */
         isAppHidden: false,
         ...INITIAL_CONTENT_STATE,
-        draft: getDefaultValue('draft'),
-        draftHistory: [],
+        ...INITIAL_DRAFT_STATE,
         ...INITIAL_PREPARATION_STATE,
         poolHeroIds: getDefaultValue('heroPool'),
         settings: getDefaultValue('settings'),
@@ -33,7 +32,7 @@ function createInitialState(services) {
 
 function createActions({store, services, bundledPack}) {
     const repository = createRepository(services.storage);
-    const {showToast, dismissToast, reportSaveResult} = createToastActions(store);
+    const {showToast, reportSaveResult} = createToastActions(store);
     const bindStoredValue = (options) => createValueBinding({store, repository, reportSaveResult, ...options});
     const dependencies = {store, services, bundledPack, repository, bindStoredValue, showToast, reportSaveResult};
 
@@ -42,7 +41,6 @@ function createActions({store, services, bundledPack}) {
     const accessActions = createAccessActions(dependencies);
 
     return {
-        dismissToast,
         ...draftActions,
         ...settingsActions,
         ...accessActions,

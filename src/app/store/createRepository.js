@@ -52,21 +52,10 @@ export function createRepository(storage) {
         statusesByKey.set(key, updatedStatus);
     }
 
-    async function readValueOrNull(key) {
-        try {
-            await loadValue(key, () => {});
-
-            return decodeStoredValue(key, await enqueueWrite(() => storage.getItem(key))).value;
-        } catch {
-            return null;
-        }
-    }
-
     return {
         getStatus,
         loadValue,
         listKeys,
-        readValueOrNull,
         writeValue: (key, value) => runWrite(key, 'valid', () => storage.setItem(key, encodeStoredValue(key, value))),
         removeValue: (key) => runWrite(key, 'missing', () => storage.removeItem(key)),
     };

@@ -24,5 +24,5 @@ export function createToastActions(store) {
         }
     }
 
-    return {showToast, dismissToast, reportSaveResult};
+    return {showToast, reportSaveResult};
 }

@@ -1,10 +1,10 @@
 import {StyleSheet, View} from 'react-native';
 import {Button, EmptyState, Icon} from 'app/components';
 import {useLocalization} from 'app/i18n';
+import {CaptionedIcon} from 'app/screenComponents';
 import {useCatalog, useRankBand} from 'app/store';
 import {gameIconSizes, layout, spacing} from 'app/theme';
 import {listTierRows} from 'core/tierList';
-import {CaptionedIcon} from './CaptionedIcon';
 
 const MOST_PICKED_FIRST = {column: 'pickRate', isDescending: true};
 

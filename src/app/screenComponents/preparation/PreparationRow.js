@@ -1,41 +1,54 @@
 import {StyleSheet, View} from 'react-native';
-import {GameIcon, Icon, LaneLabel, Text, Touchable} from 'app/components';
+import {GameIcon, Icon, IconLabel, Text, Touchable} from 'app/components';
 import {useLocalization} from 'app/i18n';
 import {useActions, useCatalog} from 'app/store';
-import {colors, gameIconSizes, layout, spacing} from 'app/theme';
+import {colors, gameIconSizes, iconSizes, LANE_ICONS, layout, spacing} from 'app/theme';
+import {getUsableTalentIds} from 'core/preparation';
 import {CaptionedIcon} from './CaptionedIcon';
 import {SwipeToDelete} from './SwipeToDelete';
 
+/** A tap calls `onEdit(preparation)`, and a swipe deletes the entry. */
 export function PreparationRow({preparation, onEdit}) {
     const {t, getName, getHeroName} = useLocalization();
     const {deletePreparation} = useActions();
+    const catalog = useCatalog();
     const {heroId, lane, emblemId, spellId} = preparation;
-    const {iconKey} = useCatalog().heroesById.get(heroId);
+    const talentsNote = getUsableTalentIds(catalog, preparation) && t('preparation.ownTalents');
     const labelParts = [
         getHeroName(heroId),
         t(`lanes.${lane}`),
         getName('emblem', emblemId),
         getName('spell', spellId),
+        talentsNote,
     ];
     const handleDelete = () => deletePreparation(preparation);
 
     return (
         <SwipeToDelete onDelete={handleDelete}>
             <Touchable
-                aria-label={labelParts.join(', ')}
+                aria-label={labelParts.filter(Boolean).join(', ')}
                 accessibilityActions={[{name: 'delete', label: t('common.delete')}]}
                 onAccessibilityAction={handleDelete}
                 onPress={() => onEdit(preparation)}
                 style={[layout.tightRow, styles.row]}>
-                <GameIcon kind="hero" iconKey={iconKey} size={gameIconSizes.large} />
+                <GameIcon kind="hero" iconKey={catalog.heroesById.get(heroId).iconKey} size={gameIconSizes.large} />
                 <View style={styles.lines}>
-                    <Text variant="name" numberOfLines={2}>
-                        {getHeroName(heroId)}
-                    </Text>
-                    <LaneLabel lane={lane} />
+                    <Text variant="name">{getHeroName(heroId)}</Text>
+                    <IconLabel
+                        icon={LANE_ICONS[lane]}
+                        iconSize={iconSizes.sm}
+                        variant="label"
+                        color="ally"
+                        label={t(`lanes.${lane}`)}
+                    />
+                    {talentsNote && (
+                        <Text variant="caption" color="secondary">
+                            {talentsNote}
+                        </Text>
+                    )}
                 </View>
-                <CaptionedIcon kind="emblem" id={emblemId} size={gameIconSizes.medium} />
-                <CaptionedIcon kind="spell" id={spellId} size={gameIconSizes.medium} />
+                <CaptionedIcon kind="emblem" id={emblemId} size={gameIconSizes.row} />
+                <CaptionedIcon kind="spell" id={spellId} size={gameIconSizes.row} />
                 <Icon name="chevron-right" color="muted" />
             </Touchable>
         </SwipeToDelete>
@@ -45,6 +58,7 @@ export function PreparationRow({preparation, onEdit}) {
 const styles = StyleSheet.create({
     row: {
         minHeight: 76,
+        paddingVertical: spacing.sm,
         paddingLeft: spacing.lg,
         paddingRight: spacing.sm,
         borderBottomWidth: 1,

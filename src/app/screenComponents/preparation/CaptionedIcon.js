@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
-import {FittedName, GameIcon} from 'app/components';
+import {GameIcon, Text} from 'app/components';
 import {useLocalization} from 'app/i18n';
-import {spacing} from 'app/theme';
+import {gameIconSizes, spacing} from 'app/theme';
 
 export function CaptionedIcon({kind, id, iconKey = id, size}) {
     const {getName} = useLocalization();
@@ -9,11 +9,13 @@ export function CaptionedIcon({kind, id, iconKey = id, size}) {
     return (
         <View style={styles.column}>
             <GameIcon kind={kind} iconKey={iconKey} size={size} />
-            <FittedName name={getName(kind, id)} color="secondary" />
+            <Text variant="caption" color="secondary" maxFontScale={1}>
+                {getName(kind, id)}
+            </Text>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    column: {alignItems: 'center', gap: spacing.xxs, minWidth: 56},
+    column: {alignItems: 'center', gap: spacing.xxs, minWidth: gameIconSizes.cell + spacing.xs},
 });
