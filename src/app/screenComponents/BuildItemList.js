@@ -2,13 +2,15 @@ import {View} from 'react-native';
 import {BuildItemCard} from 'app/components/build';
 import {Entrance} from './Entrance';
 
-export function BuildItemList({build}) {
+export function BuildItemList({build, onOpenItem}) {
     return (
         <View role="list">
-            {build.items.map((item, itemIndex) => (
-                <Entrance key={item.itemId} animation="fade">
-                    <BuildItemCard build={build} itemIndex={itemIndex} />
-                </Entrance>
+            {build.items.map((item, index) => (
+                <View key={item.itemId} role="listitem">
+                    <Entrance animation="fade">
+                        <BuildItemCard item={item} position={index + 1} onPress={() => onOpenItem(item)} />
+                    </Entrance>
+                </View>
             ))}
         </View>
     );

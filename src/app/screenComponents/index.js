@@ -3,6 +3,7 @@ export {CaptionedIcon} from './preparation/CaptionedIcon';
 export {Entrance} from './Entrance';
 export {HeroBanner} from './HeroBanner';
 export {HeroSearch} from './search/HeroSearch';
+export {ItemSheet} from './ItemSheet';
 export {LaneSheet} from './LaneSheet';
 export {NoSearchResults} from './search/NoSearchResults';
 export {PreparationRow} from './preparation/PreparationRow';

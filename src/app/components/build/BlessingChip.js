@@ -1,34 +1,21 @@
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {GameIcon, Text} from 'app/components';
 import {useLocalization} from 'app/i18n';
-import {useCatalog} from 'app/store';
-import {colors, gameIconSizes, layout, radius, spacing} from 'app/theme';
+import {gameIconSizes, layout} from 'app/theme';
 
-/** Shows the build's blessing when `item` is its boots. */
-export function BlessingChip({build, item, style}) {
+/** Names the blessing attached to `item`. Renders nothing for an item without one. */
+export function BlessingChip({item, style}) {
     const {t, getName} = useLocalization();
-    const isBoots = useCatalog().itemsById.get(item.itemId).category === 'movement';
-    if (!isBoots || build.blessingId === null) {
+    if (!item.blessingId) {
         return null;
     }
 
     return (
-        <View style={[layout.tightRow, styles.chip, style]}>
-            <GameIcon kind="item" iconKey={build.blessingId} size={gameIconSizes.inline} />
-            <Text variant="caption" style={layout.shrink}>
-                {t('build.blessing', {name: getName('item', build.blessingId)})}
+        <View style={[layout.tightRow, style]}>
+            <GameIcon kind="item" iconKey={item.blessingId} size={gameIconSizes.inline} />
+            <Text variant="caption" color="secondary" style={layout.shrink}>
+                {t('build.blessing', {name: getName('item', item.blessingId)})}
             </Text>
         </View>
     );
 }
-
-const styles = StyleSheet.create({
-    chip: {
-        alignSelf: 'flex-start',
-        maxWidth: '100%',
-        paddingHorizontal: spacing.xs,
-        paddingVertical: spacing.xxs,
-        borderRadius: radius.chip,
-        backgroundColor: colors.chip,
-    },
-});

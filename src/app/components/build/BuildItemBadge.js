@@ -1,27 +1,19 @@
-import {StyleSheet} from 'react-native';
-import {Badge, IconLabel} from 'app/components';
+import {Badge} from 'app/components';
 import {useLocalization} from 'app/i18n';
-import {CORE_ITEM_COUNT} from 'core/build';
 
-/** The Counter badge of a counter item, the Core label of a core item, or nothing. */
-export function BuildItemBadge({item, itemIndex}) {
+/** Names the enemies that `item` counters, if any: in gold for a replacement, otherwise in an outline. */
+export function BuildItemBadge({item}) {
     const {t, joinHeroNames} = useLocalization();
-
-    if (item.counteredEnemyIds.length > 0) {
-        return (
-            <Badge
-                variant="accent"
-                icon="lightning-bolt"
-                label={t('build.counter', {heroes: joinHeroNames(item.counteredEnemyIds)})}
-            />
-        );
+    const {counteredEnemyIds = [], replacedItemId} = item;
+    if (counteredEnemyIds.length === 0) {
+        return null;
     }
 
-    return itemIndex < CORE_ITEM_COUNT ? (
-        <IconLabel icon="lock" label={t('build.core')} variant="overline" style={styles.coreLabel} />
-    ) : null;
+    return (
+        <Badge
+            variant={replacedItemId ? 'accent' : 'outline'}
+            icon="lightning-bolt"
+            label={t('build.counter', {heroes: joinHeroNames(counteredEnemyIds)})}
+        />
+    );
 }
-
-const styles = StyleSheet.create({
-    coreLabel: {flexShrink: 0},
-});

@@ -1,55 +1,57 @@
 import {StyleSheet, View} from 'react-native';
-import {GameIcon, IconLabel, Text} from 'app/components';
+import {GameIcon, IconLabel, Text, Touchable} from 'app/components';
 import {useLocalization} from 'app/i18n';
 import {colors, gameIconSizes, layout, radius, spacing} from 'app/theme';
 import {BlessingChip} from './BlessingChip';
 import {BuildItemBadge} from './BuildItemBadge';
+import {BuyPosition} from './BuyPosition';
+import {ReplacedItemNote} from './ReplacedItemNote';
 
-export function BuildItemCard({build, itemIndex}) {
+export function BuildItemCard({item, position, onPress}) {
     const {t, getName, getPackText} = useLocalization();
-    const item = build.items[itemIndex];
+    const isReplacement = item.replacedItemId !== null;
 
     return (
-        <View
-            accessible
-            role="listitem"
-            style={[layout.row, styles.card, item.counteredEnemyIds.length > 0 && styles.counterCard]}>
-            <Text variant="heading" color="muted" maxFontScale={1} style={styles.position}>
-                {itemIndex + 1}
-            </Text>
+        <Touchable onPress={onPress} style={[layout.row, styles.card, isReplacement && styles.replacementCard]}>
+            <BuyPosition position={position} isMovedEarlier={item.isMovedEarlier} />
             <GameIcon kind="item" iconKey={item.itemId} size={gameIconSizes.card} />
             <View style={styles.lines}>
-                <View style={[layout.spreadRow, styles.titleLine]}>
-                    <Text variant="name">{getName('item', item.itemId)}</Text>
-                    <BuildItemBadge item={item} itemIndex={itemIndex} />
+                <View style={[layout.spreadRow, styles.wrappingLine]}>
+                    <Text variant="name" style={layout.shrink}>
+                        {getName('item', item.itemId)}
+                    </Text>
+                    <BuildItemBadge item={item} />
+                    {item.isCore && item.counteredEnemyIds.length === 0 && (
+                        <IconLabel icon="lock" label={t('build.core')} variant="overline" />
+                    )}
                 </View>
                 <Text variant="detail" color="secondary">
                     {getPackText(item.reason)}
                 </Text>
-                {item.replacedItemId !== null && (
-                    <View style={layout.tightRow}>
-                        <IconLabel icon="swap-horizontal" label={t('build.replaces')} color="muted" />
-                        <GameIcon kind="item" iconKey={item.replacedItemId} size={gameIconSizes.inline} />
-                        <Text variant="caption" color="secondary">
-                            {getName('item', item.replacedItemId)}
-                        </Text>
+                {(isReplacement || item.isMovedEarlier) && (
+                    <View style={[layout.spreadRow, styles.wrappingLine]}>
+                        {isReplacement && <ReplacedItemNote itemId={item.replacedItemId} />}
+                        {item.isMovedEarlier && (
+                            <Text variant="caption" color="accent">
+                                {t('build.buyEarly')}
+                            </Text>
+                        )}
                     </View>
                 )}
-                <BlessingChip build={build} item={item} />
+                <BlessingChip item={item} />
             </View>
-        </View>
+        </Touchable>
     );
 }
 
 const styles = StyleSheet.create({
     card: {minHeight: 54, marginHorizontal: spacing.sm, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs},
-    counterCard: {
+    replacementCard: {
+        minHeight: 70,
         marginVertical: spacing.xxs,
-        paddingVertical: spacing.sm,
         borderRadius: radius.button,
         backgroundColor: colors.raised,
     },
-    position: {width: 12},
-    lines: {flex: 1, gap: spacing.xxs},
-    titleLine: {flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.xxs},
+    lines: {flex: 1, gap: spacing.xxs, paddingVertical: spacing.xxs},
+    wrappingLine: {flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.xxs},
 });

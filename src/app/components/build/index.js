@@ -5,3 +5,5 @@ export {BuildItemIcon} from './BuildItemIcon';
 export {FallbackNotice} from './FallbackNotice';
 export {Loadout} from './Loadout';
 export {PreparedNote} from './PreparedNote';
+export {RecipeTable} from './RecipeTable';
+export {ReplacedItemNote} from './ReplacedItemNote';

@@ -1,31 +1,31 @@
 import {StyleSheet, View} from 'react-native';
-import {Badge, GameIcon, SectionHeader, Text} from 'app/components';
+import {Badge, GameIcon, SectionHeader, Text, Touchable} from 'app/components';
 import {useLocalization} from 'app/i18n';
-import {colors, gameIconSizes, layout, spacing} from 'app/theme';
+import {colors, gameIconSizes, layout, sizes, spacing} from 'app/theme';
 
-export function AlsoConsider({items}) {
+export function AlsoConsider({items, onOpenItem}) {
     const {t, getName, getPackText, joinHeroNames} = useLocalization();
 
     return (
         <View style={styles.section}>
             <SectionHeader title={t('build.alsoConsider')} note={t('build.alsoConsiderNote')} />
-            {items.map(({itemId, reason, counteredEnemyIds}) => (
-                <View key={itemId} accessible style={[layout.row, styles.row]}>
-                    <GameIcon kind="item" iconKey={itemId} size={gameIconSizes.small} />
+            {items.map((item) => (
+                <Touchable key={item.itemId} onPress={() => onOpenItem(item)} style={[layout.row, styles.row]}>
+                    <GameIcon kind="item" iconKey={item.itemId} size={gameIconSizes.small} />
                     <View style={layout.fill}>
                         <View style={[layout.spreadRow, styles.titleLine]}>
-                            <Text variant="label">{getName('item', itemId)}</Text>
+                            <Text variant="label">{getName('item', item.itemId)}</Text>
                             <Badge
                                 variant="outline"
-                                icon="lightning-bolt-outline"
-                                label={t('build.against', {heroes: joinHeroNames(counteredEnemyIds)})}
+                                icon="lightning-bolt"
+                                label={t('build.against', {heroes: joinHeroNames(item.counteredEnemyIds)})}
                             />
                         </View>
                         <Text variant="caption" color="secondary">
-                            {getPackText(reason)}
+                            {getPackText(item.reason)}
                         </Text>
                     </View>
-                </View>
+                </Touchable>
             ))}
         </View>
     );
@@ -33,6 +33,6 @@ export function AlsoConsider({items}) {
 
 const styles = StyleSheet.create({
     section: {flexGrow: 1, marginTop: spacing.xs, paddingBottom: spacing.xs, backgroundColor: colors.surface},
-    row: {gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs},
-    titleLine: {gap: spacing.sm},
+    row: {minHeight: sizes.touchTarget, gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xxs},
+    titleLine: {flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.xxs},
 });

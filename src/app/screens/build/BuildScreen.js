@@ -1,17 +1,21 @@
+import {useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {Button, EmptyState, ScreenHeader, SectionHeader} from 'app/components';
 import {FallbackNotice, Loadout} from 'app/components/build';
 import {useLocalization} from 'app/i18n';
-import {BuildItemList, Screen} from 'app/screenComponents';
-import {useMyBuild, useMySlot} from 'app/store';
+import {BuildItemList, HeroBanner, ItemSheet, Screen} from 'app/screenComponents';
+import {useCatalog, useMyBuild, useMySlot} from 'app/store';
 import {spacing} from 'app/theme';
 import {AlsoConsider} from './AlsoConsider';
-import {BuildBanner} from './BuildBanner';
+import {BuildHeader} from './BuildHeader';
+import {BuildLaneChip} from './BuildLaneChip';
 
-export function BuildScreen({onBack, onOpenPicker}) {
+export function BuildScreen({onBack, onOpenPicker, onPrepare}) {
     const {t} = useLocalization();
+    const {heroesById} = useCatalog();
     const build = useMyBuild();
     const mySlot = useMySlot();
+    const [openItemId, setOpenItemId] = useState(null);
     const changeHero = () => onOpenPicker(mySlot);
 
     // The panel or a new pack can empty the slot while this screen is open.
@@ -26,10 +30,22 @@ export function BuildScreen({onBack, onOpenPicker}) {
         );
     }
     const changedItemCount = build.items.filter((item) => item.replacedItemId !== null).length;
+    const sheetItem = [...build.items, ...build.alsoConsider].find((item) => item.itemId === openItemId);
+    const openItem = (item) => setOpenItemId(item.itemId);
+    const header = (
+        <BuildHeader
+            isPrepared={build.isPrepared}
+            onBack={onBack}
+            onPrepare={() => onPrepare({heroId: build.heroId, lane: build.lane})}
+            onChangeHero={changeHero}
+        />
+    );
 
     return (
         <Screen>
-            <BuildBanner build={build} slotIndex={mySlot.slotIndex} onBack={onBack} onChangeHero={changeHero} />
+            <HeroBanner isCompact hero={heroesById.get(build.heroId)} header={header}>
+                <BuildLaneChip lane={build.lane} slotIndex={mySlot.slotIndex} />
+            </HeroBanner>
             <ScrollView contentContainerStyle={styles.content}>
                 <Loadout build={build} />
                 <FallbackNotice build={build} style={styles.notice} />
@@ -37,9 +53,10 @@ export function BuildScreen({onBack, onOpenPicker}) {
                     title={t('build.buyOrder')}
                     note={changedItemCount > 0 ? t('build.changed', {count: changedItemCount}) : t('build.standard')}
                 />
-                <BuildItemList build={build} />
-                {build.alsoConsider.length > 0 && <AlsoConsider items={build.alsoConsider} />}
+                <BuildItemList build={build} onOpenItem={openItem} />
+                {build.alsoConsider.length > 0 && <AlsoConsider items={build.alsoConsider} onOpenItem={openItem} />}
             </ScrollView>
+            {sheetItem && <ItemSheet item={sheetItem} onClose={() => setOpenItemId(null)} />}
         </Screen>
     );
 }

@@ -1,0 +1,34 @@
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {Icon, LaneLabel, Touchable} from 'app/components';
+import {LaneSheet} from 'app/screenComponents';
+import {colors, iconSizes, layout, radius, sizes, spacing} from 'app/theme';
+
+const CHIP_HEIGHT = 26;
+
+export function BuildLaneChip({lane, slotIndex}) {
+    const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+    return (
+        <>
+            <Touchable
+                hitSlop={(sizes.touchTarget - CHIP_HEIGHT) / 2}
+                onPress={() => setIsSheetOpen(true)}
+                style={[layout.tightRow, styles.chip]}>
+                <LaneLabel lane={lane} color="text" />
+                <Icon name="menu-down" size={iconSizes.md} color="text" />
+            </Touchable>
+            {isSheetOpen && <LaneSheet slotIndex={slotIndex} onClose={() => setIsSheetOpen(false)} />}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    chip: {
+        minHeight: CHIP_HEIGHT,
+        paddingLeft: spacing.sm,
+        paddingRight: spacing.xxs,
+        borderRadius: radius.chip,
+        backgroundColor: colors.chip,
+    },
+});
