@@ -6,7 +6,7 @@ import {RetainedView} from 'app/components';
 import {useAppState} from 'app/store';
 import {colors} from 'app/theme';
 import {PreparationEditorRoute} from './PreparationEditorRoute';
-import {AboutRoute, BuildRoute, CreditsRoute, HeroDetailRoute, HeroPickerRoute} from './stackRoutes';
+import {AboutRoute, BuildRoute, CreditsRoute, HeroDetailRoute, HeroPickerRoute, PrivacyRoute} from './stackRoutes';
 import {TabsRoute} from './TabsRoute';
 
 const Stack = createNativeStackNavigator();
@@ -31,6 +31,7 @@ export function RootNavigator() {
                     <Stack.Screen name="PreparationEditor" component={PreparationEditorRoute} />
                     <Stack.Screen name="About" component={AboutRoute} />
                     <Stack.Screen name="Credits" component={CreditsRoute} />
+                    <Stack.Screen name="Privacy" component={PrivacyRoute} />
                 </Stack.Group>
             </Stack.Navigator>
         </NavigationContainer>

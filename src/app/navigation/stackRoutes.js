@@ -1,6 +1,7 @@
 // Connects each screen's callbacks to routes. Screens know nothing of the navigation library.
 import {AboutScreen} from 'app/screens/about/AboutScreen';
 import {CreditsScreen} from 'app/screens/about/CreditsScreen';
+import {PrivacyScreen} from 'app/screens/about/PrivacyScreen';
 import {BuildScreen} from 'app/screens/build/BuildScreen';
 import {HeroDetailScreen} from 'app/screens/heroDetail/HeroDetailScreen';
 import {HeroPickerScreen} from 'app/screens/heroPicker/HeroPickerScreen';
@@ -61,4 +62,8 @@ export function AboutRoute({navigation}) {
 
 export function CreditsRoute({navigation}) {
     return <CreditsScreen onBack={guardNavigation(navigation).goBack} />;
+}
+
+export function PrivacyRoute({navigation}) {
+    return <PrivacyScreen onBack={guardNavigation(navigation).goBack} />;
 }

@@ -1,10 +1,10 @@
 import {StyleSheet, View} from 'react-native';
 import {FittedName, GameIcon} from 'app/components';
 import {useLocalization} from 'app/i18n';
-import {colors, layout, radius, spacing} from 'app/theme';
+import {colors, layout, radius} from 'app/theme';
 
 /** Fills its parent with a hero's cropped icon above a name plate. `plateColor` is a colour token. */
-export function HeroCard({hero, plateColor, isCompact = false}) {
+export function HeroCard({hero, plateColor, isCompact = false, nameVariant = isCompact ? 'caption' : 'label'}) {
     const {getPackText} = useLocalization();
 
     return (
@@ -14,11 +14,10 @@ export function HeroCard({hero, plateColor, isCompact = false}) {
                     <GameIcon kind="hero" iconKey={hero.iconKey} size="100%" />
                 </View>
             </View>
-            <View style={[layout.center, styles.plate, !isCompact && styles.tallPlate]}>
+            <View style={[layout.center, !isCompact && styles.tallPlate]}>
                 <FittedName
                     name={getPackText(hero.names)}
-                    variant={isCompact ? 'caption' : 'label'}
-
+                    variant={nameVariant}
                     color={plateColor === 'accent' ? 'onAccent' : 'text'}
                 />
             </View>
@@ -30,6 +29,5 @@ const styles = StyleSheet.create({
     card: {flex: 1, overflow: 'hidden', borderRadius: radius.slot},
     iconFrame: {flex: 1, overflow: 'hidden'},
     icon: {position: 'absolute', width: '116%', aspectRatio: 1},
-    plate: {paddingHorizontal: spacing.xxs},
     tallPlate: {height: 20},
 });
