@@ -138,7 +138,7 @@ function createTierRows({id, tier = 'B', tiersByBand = {}, winRate = 50, pickRat
 }
 
 export function createCounterRule({enemyTag, itemId, ...overrides}) {
-    const reason = {en: `${itemId} answers ${enemyTag}`, id: `${itemId} melawan ${enemyTag}`};
+    const reason = {en: `${itemId} counters ${enemyTag}`, id: `${itemId} melawan ${enemyTag}`};
 
     return {enemyTag, itemId, archetypes: ['marksman'], replacesCategory: 'attack', weight: 0.5, reason, ...overrides};
 }

@@ -1,4 +1,4 @@
-/** A fault in a content table. Generators print its message without a stack trace. */
+/** A fault in a content table or in imported statistics. runCommand prints its message without a stack trace. */
 export class ContentError extends Error {
     /**
      * @param {string} location A file path, or a row's `location`.

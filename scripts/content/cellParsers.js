@@ -1,18 +1,22 @@
+import {convertToCamelCase, convertToKebabCase} from './convertCase';
+
 /**
  * Converts the trimmed text of a cell, or throws an Error that describes the expected value.
  *
  * @typedef {(cell: string) => unknown} CellParser
  */
 
-const ID_PATTERN = /^[a-z][a-z0-9]*(-[a-z0-9]+)*$/;
 const LIST_SEPARATOR = '|';
 
-// At most two decimals, so "1.234" is never read as a fraction where a spreadsheet meant a thousands separator.
-const DECIMAL_PATTERN = /^[+-]?\d+([.,]\d{1,2})?$/;
+// What a failed formula or an export writes in place of a value: #N/A, #REF!, #DIV/0!, ####, Err:502, NULL, a dash.
+const PLACEHOLDER_PATTERN = /^(#\S*|Err:\d+|n\/?a|null|nan|[-–—]+)$/i;
 
 export function parseText(cell) {
     if (cell === '') {
         throw new Error('expected a value, got an empty cell');
+    }
+    if (PLACEHOLDER_PATTERN.test(cell)) {
+        throw new Error(`expected a value, got the spreadsheet error or placeholder "${cell}"`);
     }
     if (/\p{Cc}/u.test(cell)) {
         throw new Error(`expected text without control characters, got ${JSON.stringify(cell)}`);
@@ -21,23 +25,18 @@ export function parseText(cell) {
     return cell;
 }
 
+/** Reads a kebab-case id in any casing. Other punctuation is refused, since "Chang'e" could be two ids. */
 export function parseId(cell) {
-    if (!ID_PATTERN.test(cell)) {
-        throw new Error(`expected a lower-case id such as "yi-sun-shin", got "${cell}"`);
+    if (!/^[a-z][a-z0-9]*([-_ ][a-z0-9]+)*$/i.test(cell)) {
+        throw new Error(`expected an id of letters, digits and hyphens, such as "yi-sun-shin", got "${cell}"`);
     }
 
-    return cell;
+    return convertToKebabCase(parseText(cell));
 }
 
-export function createIntegerParser(minimum, maximum) {
-    return (cell) => {
-        const value = Number(cell);
-        if (!/^\d+$/.test(cell) || value < minimum || value > maximum) {
-            throw new Error(`expected an integer from ${minimum} to ${maximum}, got "${cell}"`);
-        }
-
-        return value;
-    };
+/** Reads a camelCase id, such as "burstMage" or "Burst Mage". */
+export function parseCamelCaseId(cell) {
+    return convertToCamelCase(parseId(cell));
 }
 
 /** Reads an empty cell as false. */
@@ -49,63 +48,101 @@ export function parseBoolean(cell) {
     return /^(yes|true)$/i.test(cell);
 }
 
-export function parseIsoDate(cell) {
-    if (new Date(cell).toJSON()?.slice(0, 10) !== cell) {
-        throw new Error(`expected a calendar date as YYYY-MM-DD, got "${cell}"`);
-    }
+/** Accepts thousands separators ("2,050") and zero decimals ("2050.00"), if only one reading is within the range. */
+export function createIntegerParser(minimum, maximum) {
+    return (cell) => {
+        const values = [/^(\d+)([.,]0+)?$/, /^(\d{1,3}([., ]\d{3})+)([.,]00?)?$/]
+            .filter((pattern) => pattern.test(cell))
+            .map((pattern) => Number(cell.match(pattern)[1].replace(/\D/g, '')))
+            .filter((value) => value >= minimum && value <= maximum);
+        if (values.length !== 1) {
+            throw new Error(`expected an integer from ${minimum} to ${maximum}, got "${cell}"`);
+        }
 
-    return cell;
+        return values[0];
+    };
 }
 
-/** Accepts a decimal point or a decimal comma. */
+/** Reads a number below 1,000, whose point or comma is therefore a decimal mark, and rounds it to two decimals. */
+export function parseDecimal(cell) {
+    if (!/^[+-]?(\d{1,3}|\d{0,3}[.,]\d+)$/.test(cell)) {
+        throw new Error(`expected a number such as 49.19, got "${cell}"`);
+    }
+
+    return Number(Number(cell.replace(',', '.')).toFixed(2));
+}
+
+/** Reads a percentage or percentage points, with or without the sign. */
+export function parsePercentage(cell) {
+    return parseDecimal(cell.replace(/ ?%$/, ''));
+}
+
+/** Reads a number as parseDecimal does, within a range. */
 export function createNumberParser(minimum, maximum) {
     return (cell) => {
-        const value = Number(cell.replace(',', '.'));
-        if (!DECIMAL_PATTERN.test(cell) || value < minimum || value > maximum) {
-            throw new Error(`expected a number from ${minimum} to ${maximum} with at most 2 decimals, got "${cell}"`);
+        const value = parseDecimal(cell);
+        if (value < minimum || value > maximum) {
+            throw new Error(`expected a number from ${minimum} to ${maximum}, got "${cell}"`);
         }
 
         return value;
     };
 }
 
+/** Returns a function that finds the `id` of the row that a cell spells: as its id in any casing, or as its name. */
+export function createIdFinder(rows) {
+    const namedRows = rows.filter((row) => row.name);
+    const idsBySpelling = new Map([
+        ...namedRows.map(({id, name}) => [convertToKebabCase(name), id]),
+        ...rows.map(({id}) => [id.toLowerCase(), id]),
+        ...rows.map(({id}) => [convertToKebabCase(id), id]),
+    ]);
+
+    return (cell) => idsBySpelling.get(convertToKebabCase(cell));
+}
+
+/** Accepts one of `allowedValues`, in any casing. */
 export function createEnumParser(allowedValues) {
+    const findValue = createIdFinder(allowedValues.map((id) => ({id})));
+
     return (cell) => {
-        if (!allowedValues.includes(cell)) {
+        const value = findValue(cell);
+        if (!value) {
             throw new Error(`expected one of ${allowedValues.join(', ')}, got "${cell}"`);
         }
 
-        return cell;
+        return value;
     };
 }
 
-/** Accepts the `id` of one of `rows`, which were read from `fileName`. */
+/** Accepts the `id` or the `name` of one of `rows`, which were read from `fileName`, and returns the id. */
 export function createReferenceParser(rows, fileName) {
-    const knownIds = new Set(rows.map((row) => row.id));
+    const findId = createIdFinder(rows);
 
     return (cell) => {
-        if (!knownIds.has(cell)) {
+        const id = findId(cell);
+        if (!id) {
             throw new Error(`expected an id from ${fileName}, got "${cell}"`);
         }
 
-        return cell;
+        return id;
     };
 }
 
 /** Reads values joined by "|". An empty cell is an empty list. */
 export function createListParser(parseEntry, {minLength = 0, allowsDuplicates = false} = {}) {
     return (cell) => {
-        const entries = cell === '' ? [] : cell.split(LIST_SEPARATOR).map((entry) => entry.trim());
-        if (entries.length < minLength) {
-            throw new Error(`expected ${minLength} or more values, got ${entries.length}`);
+        const values = cell === '' ? [] : cell.split(LIST_SEPARATOR).map((entry) => parseEntry(entry.trim()));
+        if (values.length < minLength) {
+            throw new Error(`expected ${minLength} or more values, got ${values.length}`);
         }
 
-        const duplicateEntry = entries.find((entry, index) => entries.indexOf(entry) !== index);
-        if (duplicateEntry && !allowsDuplicates) {
-            throw new Error(`"${duplicateEntry}" is listed twice`);
+        const duplicateValue = values.find((value, index) => values.indexOf(value) !== index);
+        if (duplicateValue && !allowsDuplicates) {
+            throw new Error(`"${duplicateValue}" is listed twice`);
         }
 
-        return entries.map((entry) => parseEntry(entry));
+        return values;
     };
 }
 

@@ -1,4 +1,5 @@
 import {RANK_BANDS} from 'core/content';
+import {findBuildRow} from './buildRows';
 import {ContentError} from './ContentError';
 
 function checkTags(hero, {heroTags}) {
@@ -11,9 +12,7 @@ function checkTags(hero, {heroTags}) {
 }
 
 function checkBuildCoverage(hero, {builds}) {
-    const missingLane = hero.lanes.find(
-        (lane) => !builds.some((build) => build.heroId === hero.id && build.lane === lane),
-    );
+    const missingLane = hero.lanes.find((lane) => !findBuildRow(builds, {heroId: hero.id, lane}));
     if (missingLane) {
         throw new ContentError(hero.location, `builds.csv has no row for "${hero.id}" in lane "${missingLane}"`);
     }
@@ -24,7 +23,10 @@ function checkRateCoverage(hero, {rates}) {
         (rankBand) => !rates.some((rate) => rate.heroId === hero.id && rate.rankBand === rankBand),
     );
     if (missingBand) {
-        throw new ContentError(hero.location, `rates.csv has no row for "${hero.id}" in rank band "${missingBand}"`);
+        throw new ContentError(
+            hero.location,
+            `measured/rates.csv has no row for "${hero.id}" in rank band "${missingBand}"`,
+        );
     }
 }
 

@@ -1,4 +1,5 @@
 import {TALENT_TIERS} from 'core/content';
+import {findBuildRow} from './buildRows';
 import {ContentError} from './ContentError';
 
 function findSpellError({lane, spellId, secondSpellId}, {metadata: {jungleSpellId}}) {
@@ -31,13 +32,9 @@ function findTalentError({talent1, talent2, talent3}, {talents}) {
     return null;
 }
 
-function hasRowFor(rows, {heroId, lane}) {
-    return rows.some((row) => row.heroId === heroId && row.lane === lane);
-}
-
 /** Throws a ContentError unless each build has exactly one loadout, with spells and talents that the game allows. */
 export function checkLoadouts(tables) {
-    const buildWithoutLoadout = tables.builds.find((build) => !hasRowFor(tables.loadouts, build));
+    const buildWithoutLoadout = tables.builds.find((build) => !findBuildRow(tables.loadouts, build));
     if (buildWithoutLoadout) {
         const {location, heroId, lane} = buildWithoutLoadout;
         throw new ContentError(location, `measured/loadouts.csv has no row for "${heroId}" in lane "${lane}"`);
@@ -45,7 +42,7 @@ export function checkLoadouts(tables) {
 
     tables.loadouts.forEach((loadout) => {
         const {location, heroId, lane} = loadout;
-        if (!hasRowFor(tables.builds, loadout)) {
+        if (!findBuildRow(tables.builds, loadout)) {
             throw new ContentError(location, `builds.csv has no row for "${heroId}" in lane "${lane}"`);
         }
 

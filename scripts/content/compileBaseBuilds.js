@@ -1,3 +1,4 @@
+import {findBuildRow} from './buildRows';
 import {ContentError} from './ContentError';
 
 /** Prefers the hero's own reason, then the archetype's, then the item's default. */
@@ -14,9 +15,7 @@ function findItemReason({signatureReasons, itemReasons}, build, itemId) {
 }
 
 function compileLoadout({loadouts}, build) {
-    const {emblemId, talent1, talent2, talent3, spellId, secondSpellId} = loadouts.find(
-        (loadout) => loadout.heroId === build.heroId && loadout.lane === build.lane,
-    );
+    const {emblemId, talent1, talent2, talent3, spellId, secondSpellId} = findBuildRow(loadouts, build);
 
     return {emblemId, talentIds: talent1 && [talent1, talent2, talent3], spellId, secondSpellId};
 }

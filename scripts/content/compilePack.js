@@ -1,8 +1,10 @@
 import {sortByKey} from 'core/sortByKey';
+import {getBuildKey} from './buildRows';
 import {checkBuilds} from './checkBuilds';
 import {checkCounterOutcomes} from './checkCounterOutcomes';
 import {checkHeroes} from './checkHeroes';
 import {checkLoadouts} from './checkLoadouts';
+import {checkNames} from './checkNames';
 import {checkReasons} from './checkReasons';
 import {checkRecipes} from './checkRecipes';
 import {checkStatistics} from './checkStatistics';
@@ -20,7 +22,7 @@ function sortTables(tables) {
         items: sortByKey(tables.items, (item) => item.id),
         components: sortByKey(tables.components, (component) => component.id),
         archetypes: sortByKey(tables.archetypes, (archetype) => archetype.id),
-        builds: sortByKey(tables.builds, (build) => `${build.heroId}/${build.lane}`),
+        builds: sortByKey(tables.builds, getBuildKey),
         rates: sortByKey(tables.rates, (rate) => `${rate.heroId}/${rate.rankBand}`),
     };
 }
@@ -83,6 +85,7 @@ function assemblePack(tables) {
  * @throws {import('./ContentError').ContentError}
  */
 export function compilePack(tables) {
+    checkNames(tables);
     checkHeroes(tables);
     checkStatistics(tables);
     checkBuilds(tables);

@@ -1,3 +1,4 @@
+import {checkTableLayout} from './checkTableLayout';
 import {readMeasuredTables} from './measuredTables';
 import {readCuratedTables} from './readCuratedTables';
 import {readPackMetadata} from './readPackMetadata';
@@ -9,6 +10,7 @@ import {readPackMetadata} from './readPackMetadata';
  * @throws {import('./ContentError').ContentError}
  */
 export function readContentTables(contentDirectory) {
+    checkTableLayout(contentDirectory);
     const curatedTables = readCuratedTables(contentDirectory);
 
     return {

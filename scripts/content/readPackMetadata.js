@@ -1,20 +1,44 @@
 import path from 'node:path';
-import {createIntegerParser, createReferenceParser, parseIsoDate, parseText} from './cellParsers';
+import {createIntegerParser, createReferenceParser} from './cellParsers';
 import {ContentError} from './ContentError';
+import {parseDate} from './parseDate';
 import {readTable} from './readTable';
+
+export const METADATA_FILE_NAME = 'pack.csv';
 
 const MAX_VERSION = 2147483647;
 
-/** Reads the only row of pack.csv. */
+// The pattern refuses a patch that a spreadsheet converted to a date (02.02.2038) or a time (2.02.38).
+function parseGamePatch(cell) {
+    if (!/^[1-9]\d?\.(0|[1-9]\d?)\.\d{1,3}[a-z]?$/i.test(cell)) {
+        throw new Error(`expected a patch such as 2.2.38a, got "${cell}"; format the cell as text`);
+    }
+
+    return cell.toLowerCase();
+}
+
+function checkMetadata({publishedAt, statisticsDate, jungleSpellId, defaultSpellId, location}) {
+    if (statisticsDate > publishedAt) {
+        throw new ContentError(location, `statistics_date ${statisticsDate} is after published_at ${publishedAt}`);
+    }
+    if (defaultSpellId === jungleSpellId) {
+        throw new ContentError(
+            location,
+            `default_spell_id "${defaultSpellId}" equals jungle_spell_id; expected a spell for the other lanes`,
+        );
+    }
+}
+
+/** Reads and checks the only row of pack.csv. */
 export function readPackMetadata(contentDirectory, {spells}) {
     const parseSpellId = createReferenceParser(spells, 'spells.csv');
-    const [metadata, extraRow] = readTable(path.join(contentDirectory, 'pack.csv'), {
+    const [metadata, extraRow] = readTable(path.join(contentDirectory, METADATA_FILE_NAME), {
         keyColumns: ['version'],
         columns: {
             version: createIntegerParser(1, MAX_VERSION),
-            published_at: parseIsoDate,
-            statistics_date: parseIsoDate,
-            game_patch: parseText,
+            published_at: parseDate,
+            statistics_date: parseDate,
+            game_patch: parseGamePatch,
             jungle_spell_id: parseSpellId,
             default_spell_id: parseSpellId,
         },
@@ -22,6 +46,7 @@ export function readPackMetadata(contentDirectory, {spells}) {
     if (extraRow) {
         throw new ContentError(extraRow.location, 'expected only one row below the header');
     }
+    checkMetadata(metadata);
 
     return metadata;
 }

@@ -14,10 +14,12 @@ function compileFixture() {
     return compilePack(readContentTables(directory));
 }
 
-function getItemReason(heroId, itemId) {
-    const build = compileFixture().baseBuilds.find((baseBuild) => baseBuild.heroId === heroId);
+function findBuild(heroId) {
+    return compileFixture().baseBuilds.find((build) => build.heroId === heroId);
+}
 
-    return build.items.find((item) => item.itemId === itemId).reason;
+function getItemReason(heroId, itemId) {
+    return findBuild(heroId).items.find((item) => item.itemId === itemId).reason;
 }
 
 describe('valid tables', () => {
@@ -37,6 +39,52 @@ describe('valid tables', () => {
         expect(compileFixture().counterRules[1].replacesCategory).toBe('movement');
     });
 
+    it('gives a build its measured loadout', () => {
+        expect(findBuild('archer')).toMatchObject({
+            emblemId: 'common',
+            talentIds: ['swift', 'weapon-master', 'war-cry'],
+            spellId: 'flicker',
+            secondSpellId: 'purify',
+        });
+    });
+
+    it('omits the talents of a loadout without any', () => {
+        expect(findBuild('priest').talentIds).toBeUndefined();
+    });
+
+    it('compiles a talent with its tier', () => {
+        expect(compileFixture().talents[3]).toEqual({
+            id: 'war-cry',
+            names: {en: 'War Cry', id: 'War Cry'},
+            tier: 3,
+            summary: {en: 'Damage', id: 'Damage'},
+        });
+    });
+
+    it('gives an item its recipe', () => {
+        const bow = compileFixture().items.find((item) => item.id === 'bow');
+
+        expect(bow).toMatchObject({price: 2000, componentIds: ['steel', 'iron']});
+    });
+
+    it('keeps a repeated component', () => {
+        expect(compileFixture().itemComponents[1]).toMatchObject({price: 300, componentIds: ['iron', 'iron']});
+    });
+
+    it('orders the win rates by match length', () => {
+        expect(compileFixture().heroMeta[0].winRatesByDuration).toEqual([44.5, 47, 50, 52, 53, 54]);
+    });
+
+    it('marks only the heroes that the patch changed', () => {
+        expect(compileFixture().heroMeta.map((meta) => meta.patchChange)).toEqual(['buffed', undefined]);
+    });
+
+    it('accepts a patch that changed no hero', () => {
+        editTable(directory, 'measured/patch-changes.csv', 'archer,buffed', '');
+
+        expect(compileFixture().heroMeta[0].patchChange).toBeUndefined();
+    });
+
     it('ignores the order of the hero rows', () => {
         const tables = readContentTables(directory);
 
@@ -46,26 +94,22 @@ describe('valid tables', () => {
     });
 });
 
-describe('inconsistent tables', () => {
+describe('a table as a person types it', () => {
     it.each([
-        ['heroes.csv', 'row 2: builds.csv has no row for "archer" in lane "mid"', 'gold', 'gold|mid'],
-        ['heroes.csv', 'row 3: tag "crit" excludes damage type "magic"', 'healer', 'crit'],
-        ['measured/rates.csv', 'row 2: pick_rate sums to 46.0 over rank band "low"', ',60,', ',6,'],
-        ['measured/rates.csv', 'row 2: column "win_rate": expected a number from 1 to 100', '52.5', '0.52'],
-        ['measured/matchups.csv', 'row 3: "priest/archer" contradicts', '2.5', '2.5\npriest,archer,1'],
-        ['measured/synergies.csv', 'row 2: "archer" is paired with itself', 'priest', 'archer'],
-        ['item-reasons.csv', 'row 3: "boots/ranged" is already defined', 'boots,,', 'boots,melee|ranged,'],
-        ['signature-reasons.csv', 'row 3: no build of "priest" has "bow"', 'priest,', 'priest,bow,A.,B.\npriest,'],
-        ['pack.csv', 'row 3: expected only one row', '\n7', '\n6,2027-01-01,2026-12-01,0.9,retribution,flicker\n7'],
-    ])('are rejected with: %s, %s', (fileName, expectedMessage, searchText, replacementText) => {
+        ['measured/rates.csv', '52.5', '52.50%'],
+        ['measured/rates.csv', '52.5', '52.499999999'],
+        ['measured/rates.csv', 'archer,low', 'Archer,Low'],
+        ['measured/rates.csv', 'hero_id', 'Hero Id'],
+        ['measured/loadouts.csv', 'weapon-master', 'Weapon Master'],
+        ['heroes.csv', 'archer,', 'Archer,'],
+        ['heroes.csv', 'healer,', 'healer'],
+        ['recipes.csv', '2000', '"2,000"'],
+        ['pack.csv', '2026-12-30', '30/12/2026'],
+    ])('gives the same pack when %s has %s as %s', (fileName, searchText, replacementText) => {
+        const expectedPack = compileFixture();
+
         editTable(directory, fileName, searchText, replacementText);
 
-        expect(compileFixture).toThrow(`${fileName}, ${expectedMessage}`);
-    });
-
-    it('are rejected when a hero lacks a rank band', () => {
-        editTable(directory, 'measured/rates.csv', 'priest,top,47.5,40,55', '');
-
-        expect(compileFixture).toThrow('heroes.csv, row 3: rates.csv has no row for "priest" in rank band "top"');
+        expect(compileFixture()).toEqual(expectedPack);
     });
 });

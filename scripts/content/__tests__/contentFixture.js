@@ -36,7 +36,12 @@ export function createContentDirectory() {
 /** Replaces the first occurrence of `searchText` in a table. */
 export function editTable(directory, fileName, searchText, replacementText) {
     const filePath = path.join(directory, fileName);
-    fs.writeFileSync(filePath, fs.readFileSync(filePath, 'utf8').replace(searchText, replacementText));
+    const text = fs.readFileSync(filePath, 'utf8');
+    const editedText = text.replace(searchText, replacementText);
+    if (editedText === text) {
+        throw new Error(`edit ${fileName}: ${searchText} was not found`);
+    }
+    fs.writeFileSync(filePath, editedText);
 }
 
 export function removeContentDirectory(directory) {

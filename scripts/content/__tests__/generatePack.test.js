@@ -34,6 +34,12 @@ it.each(['Arrows crit.', 'Panah jadi crit.'])('rejects the reason "%s" once it e
     expect(stderr).toMatch(/signature-reasons\.csv, row 2: .* px wide; the limit is 256 px/);
 });
 
+it("rejects a talent's effect that exceeds one line", () => {
+    const {stderr} = runGenerator(['talents.csv', 'Attack speed', 'Attack speed '.repeat(5)]);
+
+    expect(stderr).toMatch(/talents\.csv, row 2: .* px wide/);
+});
+
 describe('with an invalid table', () => {
     let result;
 

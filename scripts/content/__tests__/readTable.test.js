@@ -32,6 +32,12 @@ it.each([
     ['reordered columns', 'win_rate,hero_id\n52.3,miya\n'],
     ['stray spaces', ' hero_id , win_rate\n miya\u00A0, 52.3 \n'],
     ['a capitalized header', 'Hero_ID,WIN_RATE\nmiya,52.3\n'],
+    ['a header in words', 'Hero Id,Win Rate (%)\nmiya,52.3\n'],
+    ['a title row', 'Rates for "Season 43"; week 2\n\nhero_id,win_rate\nmiya,52.3\n'],
+    ['a title row that names a column', 'Win rate\nhero_id;win_rate\nmiya;52,3\n'],
+    ['a sep= line', 'sep=;\nhero_id;win_rate\nmiya;52,3\n'],
+    ['more trailing empty cells than the header', 'hero_id,win_rate\nmiya,52.3,,\n'],
+    ['fewer trailing empty cells than the header', 'hero_id,win_rate,note,\nmiya,52.3\n'],
     ['a column of notes', 'hero_id,win_rate,note\nmiya,52.3,new\n'],
     ['an empty trailing column', 'hero_id,win_rate,\nmiya,52.3,\n'],
 ])('reads a table with %s', (description, contents) => {
@@ -52,17 +58,30 @@ it('counts empty rows in a location', () => {
 });
 
 it.each([
-    ['rates.csv: expected a header and at least one row', ''],
-    ['rates.csv: cannot be read as UTF-8 CSV', Buffer.from('hero_id,win_rate\nmiyà,52.3\n', 'latin1')],
+    ['rates.csv: is empty; expected the header hero_id,win_rate', ''],
+    ['rates.csv: expected at least one row below the header', 'hero_id,win_rate\n'],
+    ['rates.csv, row 1: is a data row above the header', 'akai,50\nhero_id,win_rate\nmiya,52.3\n'],
     ['rates.csv, row 1: the header lacks column "win_rate"', 'hero_id\nmiya\n'],
     ['rates.csv, row 1: column "win_rate" appears twice', 'hero_id,win_rate,win_rate\nmiya,52.3,50\n'],
-    ['rates.csv, row 2: has 3 cells, but the header has 2', 'hero_id,win_rate\nmiya,52,3\n'],
+    ['rates.csv, row 2: "35" is in a column without a header', 'hero_id,win_rate\nmiya,52,35\n'],
     ['rates.csv, row 2: "3" is in a column without a header', 'hero_id,win_rate,\nmiya,52,3\n'],
     ['rates.csv, row 2: column "win_rate": expected a number', 'hero_id,win_rate\nmiya,\n'],
     ['rates.csv, row 3: "miya" is already defined in', 'hero_id,win_rate\nmiya,52.3\nmiya,50\n'],
     ['rates.csv, row 3: invalid CSV', 'hero_id,win_rate\n\n"miya,52.3\n'],
 ])('rejects a table with: %s', (expectedMessage, contents) => {
     expect(() => readContents(contents)).toThrow(expectedMessage);
+});
+
+it.each(['latin1', 'utf16le'])('says how to save a table that is encoded as %s', (encoding) => {
+    const contents = Buffer.from('hero_id,win_rate,note\nmiya,52.3,déjà vu\n', encoding);
+
+    expect(() => readContents(contents)).toThrow(
+        'rates.csv: is not UTF-8 text; save it with the file type "CSV UTF-8"',
+    );
+});
+
+it('rejects UTF-16 whose bytes are also valid UTF-8', () => {
+    expect(() => readContents(Buffer.from('hero_id,win_rate\nmiya,52.3\n', 'utf16le'))).toThrow('is not UTF-8 text');
 });
 
 it('names a missing file', () => {
