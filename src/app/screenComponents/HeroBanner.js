@@ -6,25 +6,33 @@ import {useLocalization} from 'app/i18n';
 import {useCatalog, useRankBand} from 'app/store';
 import {gameIconSizes, layout, spacing} from 'app/theme';
 
-/** The top of a hero's screen: the `header`, name, tier and win rate on that hero's colour. */
-export function HeroBanner({hero, header, children}) {
+const WATERMARK_SIZE = 220;
+
+/**
+ * The top of a hero's screen: the `header`, name, tier, roles and win rate on that hero's colour, above `children`.
+ * A compact banner has a smaller icon and only the first role, with `children` on the same line where they fit.
+ */
+export function HeroBanner({hero, header, isCompact = false, children}) {
     const {t, formatPercent} = useLocalization();
     const insets = useSafeAreaInsets();
     const tierRow = useCatalog().tierRowsByBand[useRankBand()].get(hero.id);
+    const roleNames = (isCompact ? hero.roles.slice(0, 1) : hero.roles).map((role) => t(`roles.${role}`));
 
     return (
         <View style={[styles.banner, {marginTop: -insets.top, paddingTop: insets.top}]}>
-            <GameIcon kind="hero" iconKey={hero.iconKey} size={gameIconSizes.portrait} style={styles.watermark} />
+            <GameIcon kind="hero" iconKey={hero.iconKey} size={WATERMARK_SIZE} style={styles.watermark} />
             <Glow hero={hero} style={styles.glow} />
             {header}
-            <HeroTitle hero={hero}>
-                <View style={[layout.row, styles.summary]}>
-                    <TierBadge tier={tierRow.tier} />
-                    <Text variant="detail" style={layout.shrink}>
-                        {t(`roles.${hero.roles[0]}`)} · {t('common.winRate', {rate: formatPercent(tierRow.winRate)})}
-                    </Text>
+            <HeroTitle hero={hero} iconSize={isCompact ? gameIconSizes.banner : gameIconSizes.portrait}>
+                <View style={[styles.details, isCompact && [layout.spreadRow, layout.wrap]]}>
+                    <View style={[layout.tightRow, layout.shrink]}>
+                        <TierBadge tier={tierRow.tier} />
+                        <Text variant="detail" style={layout.shrink}>
+                            {[...roleNames, t('common.winRate', {rate: formatPercent(tierRow.winRate)})].join(' · ')}
+                        </Text>
+                    </View>
+                    {children}
                 </View>
-                {children}
             </HeroTitle>
         </View>
     );
@@ -34,5 +42,5 @@ const styles = StyleSheet.create({
     banner: {overflow: 'hidden'},
     watermark: {position: 'absolute', right: -84, bottom: -56, opacity: 0.1, transform: [{rotate: '14deg'}]},
     glow: {left: -280, bottom: -170, width: 700, height: 380},
-    summary: {gap: spacing.xs, marginBottom: spacing.xs},
+    details: {alignSelf: 'stretch', gap: spacing.xs},
 });

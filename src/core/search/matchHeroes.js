@@ -94,6 +94,7 @@ export function matchHeroes({catalog, query}) {
         return catalog.heroes.map((hero) => ({hero, rank: 0, isPrefix: true}));
     }
     const matches = matchText(catalog.searchIndex, words.join(''));
+    const canUseFirstWord = words.length > 1 && words[0].length >= MIN_APPROXIMATE_LENGTH;
 
-    return matches.length === 0 && words.length > 1 ? matchText(catalog.searchIndex, words[0]) : matches;
+    return matches.length === 0 && canUseFirstWord ? matchText(catalog.searchIndex, words[0]) : matches;
 }

@@ -1,42 +1,68 @@
-import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {FittedName, GameIcon, Icon, Text, Touchable} from 'app/components';
+import {CornerMark, FittedName, GameIcon, Icon, Text, Touchable} from 'app/components';
 import {useLocalization} from 'app/i18n';
-import {addAlpha, colors, iconSizes, layout, radius, SLOT_GROUP_ICONS, spacing} from 'app/theme';
+import {addAlpha, colors, gameIconSizes, iconSizes, layout, radius, SLOT_GROUP_ICONS, spacing} from 'app/theme';
 
-/** A hero's icon above its name. With a `usedGroup`, the cell is greyed out, labelled and disabled. */
-export const HeroCell = memo(function HeroCell({hero, usedGroup, iconSize = 56, onSelect, style}) {
+/**
+ * A hero's icon above its name.
+ *
+ * @param {object} props
+ * @param {import('core/draft').SlotGroup} [props.usedGroup] Greys out, labels and disables the cell.
+ * @param {'star' | 'bookmark'} [props.mark] Marks one of my heroes; a bookmark means only through a Preparation.
+ * @param {boolean} [props.isSelected] Makes the cell a checkbox, with a ring while true.
+ * @param {string} [props.detailLabel] What TalkBack reads for `children`, the line under the name.
+ */
+export function HeroCell({
+    hero,
+    usedGroup,
+    mark,
+    isSelected,
+    iconSize = gameIconSizes.cell,
+    detailLabel,
+    onSelect,
+    style,
+    children,
+}) {
     const {t, getPackText} = useLocalization();
     const name = getPackText(hero.names);
     const usedLabel = usedGroup && t(`slot.usedAs.${usedGroup}`);
+    const markLabel = mark && !isSelected && t(`picker.marks.${mark}`);
+    const freeNameColor = mark ? 'accent' : 'text';
+    const iconOverlayStyle = [styles.iconOverlay, {width: iconSize, height: iconSize}];
 
     return (
         <Touchable
-            aria-label={usedGroup ? `${name}, ${usedLabel}` : name}
+            role={isSelected === undefined ? 'button' : 'checkbox'}
+            aria-checked={isSelected}
+            aria-label={[name, usedLabel ?? markLabel, detailLabel].filter(Boolean).join(', ')}
             disabled={Boolean(usedGroup)}
             isDimmed={false}
             onPress={() => onSelect(hero.id)}
             style={[styles.cell, style]}>
             <GameIcon kind="hero" iconKey={hero.iconKey} size={iconSize} />
-            <FittedName name={name} color={usedGroup ? 'muted' : 'text'} />
+            <FittedName name={name} color={usedGroup ? 'muted' : freeNameColor} />
+            {children}
             {usedGroup && (
-                <View style={[layout.center, styles.usedCover, {width: iconSize, height: iconSize}]}>
+                <View style={[iconOverlayStyle, layout.center, styles.usedCover]}>
                     <Icon name={SLOT_GROUP_ICONS[usedGroup]} size={iconSizes.md} />
                     <Text variant="micro" color="secondary">
                         {usedLabel}
                     </Text>
                 </View>
             )}
+            {!usedGroup && mark && (
+                <View style={iconOverlayStyle}>
+                    {isSelected && <View style={styles.ring} />}
+                    <CornerMark icon={mark} isOutlined={mark === 'bookmark'} size={iconSizes.lg} />
+                </View>
+            )}
         </Touchable>
     );
-});
+}
 
 const styles = StyleSheet.create({
     cell: {alignItems: 'center', gap: spacing.xxs},
-    usedCover: {
-        position: 'absolute',
-        top: 0,
-        borderRadius: radius.button,
-        backgroundColor: addAlpha(colors.raised, 0.93),
-    },
+    iconOverlay: {position: 'absolute', top: 0},
+    usedCover: {borderRadius: radius.button, backgroundColor: addAlpha(colors.raised, 0.93)},
+    ring: {flex: 1, margin: -spacing.xxs, borderWidth: 2, borderColor: colors.accent, borderRadius: radius.panel},
 });

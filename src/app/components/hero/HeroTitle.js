@@ -1,12 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 import {GameIcon, Text} from 'app/components';
 import {useLocalization} from 'app/i18n';
-import {spacing} from 'app/theme';
+import {gameIconSizes, spacing} from 'app/theme';
 
 const MAX_DISPLAY_NAME_LENGTH = 10;
 
 /** A large icon and name, with `children` as the lines under the name. */
-export function HeroTitle({hero, iconSize = 88, children}) {
+export function HeroTitle({hero, iconSize = gameIconSizes.portrait, children}) {
     const {getPackText} = useLocalization();
     const name = getPackText(hero.names);
 

@@ -1,53 +1,67 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {SectionHeader} from 'app/components';
 import {HeroCell} from 'app/components/hero';
 import {useLocalization} from 'app/i18n';
 import {useCatalog} from 'app/store';
-import {layout, spacing} from 'app/theme';
-import {searchHeroes} from 'core/search';
+import {spacing} from 'app/theme';
+import {findSubmittedHeroId, isQueryBlank, matchesRole, searchHeroes} from 'core/search';
 import {NoSearchResults} from './NoSearchResults';
 import {RoleFilter} from './RoleFilter';
 import {SearchField} from './SearchField';
 
 const COLUMN_COUNT = 5;
 
-// Keying by index lets a keystroke update the mounted cells instead of mounting new ones.
-function getCellKey(_, index) {
-    return String(index);
-}
-
 /**
- * The searchable hero grid. `usedHeroes` maps greyed-out heroes to their slot group. `likely` is `{heroes, note}`, for
- * a first row that shows while nothing is typed.
+ * The searchable hero grid. `header` and `likelySection` show above it while the query is blank.
+ *
+ * @param {object} props
+ * @param {{heroes: import('core/content').Hero[], note: string}} [props.likelySection]
+ * @param {Map<string, import('core/draft').SlotGroup>} [props.slotGroupsByHeroId] The heroes that are disabled.
+ * @param {(hero: import('core/content').Hero) => object} [props.getCellProps] Further props for a hero's HeroCell.
  */
-export function HeroSearch({usedHeroes, likely, onSelectHero}) {
+export function HeroSearch({header, likelySection, slotGroupsByHeroId, getCellProps, onSelectHero}) {
     const {t} = useLocalization();
     const catalog = useCatalog();
-    const [query, setQuery] = useState('');
-    const [role, setRole] = useState(null);
+    const listRef = useRef(null);
+    const [filters, setFilters] = useState({query: '', role: null});
+    const {query, role} = filters;
     const heroes = searchHeroes({catalog, query, role});
-    const isBrowsing = query.trim() === '';
 
-    function renderCell(hero, key) {
+    function updateFilters(changes) {
+        setFilters({...filters, ...changes});
+        listRef.current.scrollToOffset({offset: 0, animated: false});
+    }
+
+    function submitQuery() {
+        const heroId = findSubmittedHeroId({catalog, query, listedHeroIds: heroes.map((hero) => hero.id)});
+        if (heroId !== null && !slotGroupsByHeroId?.has(heroId)) {
+            onSelectHero(heroId);
+        }
+    }
+
+    function renderCell(hero) {
         return (
             <HeroCell
-                key={key}
+                key={hero.id}
                 hero={hero}
-                usedGroup={usedHeroes?.get(hero.id)}
+                usedGroup={slotGroupsByHeroId?.get(hero.id)}
                 onSelect={onSelectHero}
                 style={styles.cell}
+                {...getCellProps?.(hero)}
             />
         );
     }
 
-    function renderBrowsingHeader() {
-        const likelyHeroes = likely?.heroes.filter((hero) => role === null || hero.roles.includes(role));
+    function renderLikelySection() {
+        const likelyHeroes = likelySection.heroes.filter((hero) => matchesRole(hero, role)).slice(0, COLUMN_COUNT);
 
         return (
             <>
-                {likely && <SectionHeader title={t('picker.likely')} note={likely.note} />}
-                {likely && <View style={layout.wrap}>{likelyHeroes.slice(0, COLUMN_COUNT).map(renderCell)}</View>}
+                <SectionHeader title={t('picker.likely')} note={likelySection.note} />
+                <View role="group" aria-label={t('picker.likely')} style={styles.row}>
+                    {likelyHeroes.map(renderCell)}
+                </View>
                 <SectionHeader
                     title={role ? t(`roles.${role}`) : t('picker.allHeroes')}
                     note={t('picker.alphabetical')}
@@ -56,34 +70,29 @@ export function HeroSearch({usedHeroes, likely, onSelectHero}) {
         );
     }
 
-    function selectBestMatch() {
-        if (!isBrowsing && heroes.length > 0 && !usedHeroes?.has(heroes[0].id)) {
-            onSelectHero(heroes[0].id);
-        }
-    }
-
     return (
         <>
-            <SearchField query={query} onChangeQuery={setQuery} onSubmit={selectBestMatch} />
-            <RoleFilter selectedRole={role} onSelectRole={setRole} />
+            <SearchField
+                query={query}
+                onChangeQuery={(text) => updateFilters({query: text})}
+                onSubmit={submitQuery}
+                style={styles.field}
+            />
+            <RoleFilter selectedRole={role} onSelectRole={(selectedRole) => updateFilters({role: selectedRole})} />
             <FlatList
-                key={role}
+                ref={listRef}
                 data={heroes}
                 numColumns={COLUMN_COUNT}
-                keyExtractor={getCellKey}
+                keyExtractor={(hero) => hero.id}
                 renderItem={({item}) => renderCell(item)}
-                ListHeaderComponent={isBrowsing ? renderBrowsingHeader() : <View style={styles.resultsSpacer} />}
-                ListEmptyComponent={
-                    <NoSearchResults
-                        query={query.trim()}
-                        role={role}
-                        onClearRole={() => setRole(null)}
-                        onClearQuery={() => setQuery('')}
-                    />
+                ListHeaderComponent={
+                    <View style={styles.listHeader}>
+                        {isQueryBlank(query) && header}
+                        {isQueryBlank(query) && likelySection && renderLikelySection()}
+                    </View>
                 }
-                initialNumToRender={6}
-                maxToRenderPerBatch={2}
-                windowSize={2}
+                ListEmptyComponent={<NoSearchResults filters={filters} onUpdateFilters={updateFilters} />}
+                columnWrapperStyle={styles.row}
                 keyboardShouldPersistTaps="handled"
             />
         </>
@@ -91,6 +100,9 @@ export function HeroSearch({usedHeroes, likely, onSelectHero}) {
 }
 
 const styles = StyleSheet.create({
-    cell: {width: `${94 / COLUMN_COUNT}%`, left: '3%', height: 82},
-    resultsSpacer: {height: spacing.md},
+    field: {marginHorizontal: spacing.lg, marginTop: spacing.xs},
+    listHeader: {minHeight: spacing.sm},
+    // The top padding is the room for a cell's corner mark.
+    row: {flexDirection: 'row', paddingHorizontal: spacing.md, paddingTop: spacing.xs},
+    cell: {width: `${100 / COLUMN_COUNT}%`, height: 78},
 });

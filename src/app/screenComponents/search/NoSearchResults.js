@@ -2,9 +2,25 @@ import {StyleSheet, View} from 'react-native';
 import {Button, EmptyState, Icon} from 'app/components';
 import {useLocalization} from 'app/i18n';
 import {colors, iconSizes, layout, radius, spacing} from 'app/theme';
+import {isQueryBlank} from 'core/search';
 
-export function NoSearchResults({query, role, onClearRole, onClearQuery}) {
+function getTextsKey({query, role, lane}) {
+    if (isQueryBlank(query)) {
+        return 'picker.noResults.filters';
+    }
+    if (lane) {
+        return 'picker.noResults.queryInLane';
+    }
+
+    return role ? 'picker.noResults.queryInRole' : 'picker.noResults.query';
+}
+
+/** The empty state of a hero list, with buttons that widen its `filters`: `{query, role, lane?}`. */
+export function NoSearchResults({filters, onUpdateFilters}) {
     const {t} = useLocalization();
+    const {query, role, lane} = filters;
+    const textsKey = getTextsKey(filters);
+    const isFiltered = Boolean(role || lane);
 
     return (
         <EmptyState
@@ -17,16 +33,24 @@ export function NoSearchResults({query, role, onClearRole, onClearQuery}) {
                     <View style={styles.sideTile} />
                 </View>
             }
-            title={role ? t('picker.noHeroInRole', {role: t(`roles.${role}`), query}) : t('picker.noHero', {query})}
-            description={role ? t('picker.checkOtherRoles') : t('picker.checkSpelling')}>
-            {role && <Button label={t('picker.searchAllRoles')} onPress={onClearRole} />}
-            <Button label={t('picker.clearSearch')} variant={role ? 'plain' : 'primary'} onPress={onClearQuery} />
+            title={t(`${textsKey}.title`, {query: query.trim(), role: role && t(`roles.${role}`)})}
+            description={t(`${textsKey}.description`)}>
+            {isFiltered && (
+                <Button label={t(`${textsKey}.action`)} onPress={() => onUpdateFilters({role: null, lane: null})} />
+            )}
+            {!isQueryBlank(query) && (
+                <Button
+                    label={t('picker.clearSearch')}
+                    variant={isFiltered ? 'plain' : 'primary'}
+                    onPress={() => onUpdateFilters({query: ''})}
+                />
+            )}
         </EmptyState>
     );
 }
 
 const styles = StyleSheet.create({
-    illustration: {marginTop: spacing.xl, marginBottom: spacing.lg},
+    illustration: {marginBottom: spacing.lg},
     sideTile: {width: 48, height: 48, borderRadius: radius.panel, backgroundColor: colors.surface},
     centerTile: {
         width: 72,

@@ -1,19 +1,21 @@
 import {useState} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {Icon, IconButton} from 'app/components';
+import {useFontScale} from 'app/hooks/useFontScale';
 import {useLocalization} from 'app/i18n';
 import {useCatalog} from 'app/store';
-import {colors, layout, radius, sizes, spacing, typography} from 'app/theme';
+import {colors, layout, radius, scaleTypography, sizes, spacing} from 'app/theme';
 
 const MAX_QUERY_LENGTH = 30;
 
-export function SearchField({query, onChangeQuery, onSubmit}) {
+export function SearchField({query, onChangeQuery, onSubmit, style}) {
     const {t} = useLocalization();
     const heroCount = useCatalog().heroes.length;
+    const fontScale = useFontScale();
     const [isFocused, setIsFocused] = useState(false);
 
     return (
-        <View style={[layout.row, styles.field, isFocused && styles.focused]}>
+        <View style={[layout.row, styles.field, isFocused && styles.focused, style]}>
             <Icon name="magnify" />
             <TextInput
                 aria-label={t('picker.searchLabel')}
@@ -30,7 +32,8 @@ export function SearchField({query, onChangeQuery, onSubmit}) {
                 autoComplete="off"
                 autoCorrect={false}
                 enterKeyHint="go"
-                style={styles.input}
+                allowFontScaling={false}
+                style={[scaleTypography('body', fontScale), styles.input]}
             />
             {query !== '' && (
                 <IconButton
@@ -47,8 +50,6 @@ export function SearchField({query, onChangeQuery, onSubmit}) {
 const styles = StyleSheet.create({
     field: {
         height: sizes.touchTarget,
-        marginHorizontal: spacing.lg,
-        marginTop: spacing.xs,
         paddingLeft: spacing.md,
         borderWidth: 1,
         borderColor: colors.raised,
@@ -57,7 +58,6 @@ const styles = StyleSheet.create({
     },
     focused: {borderColor: colors.accent},
     input: {
-        ...typography.body,
         flex: 1,
         minWidth: 0,
         height: '100%',

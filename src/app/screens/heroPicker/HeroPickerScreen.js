@@ -1,5 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {Badge, Glow, IconButton, ScreenHeader} from 'app/components';
+import {useMyHeroes} from 'app/hooks/useMyHeroes';
 import {useSlot} from 'app/hooks/useSlot';
 import {useLocalization} from 'app/i18n';
 import {HeroSearch, Screen} from 'app/screenComponents';
@@ -7,6 +8,7 @@ import {useActions, useDraftContext} from 'app/store';
 import {SLOT_GROUP_ICONS, spacing} from 'app/theme';
 import {indexSlotGroupsByHeroId} from 'core/draft';
 import {listNeededLanes, rankLikelyHeroes} from 'core/search';
+import {SlotHeroRow} from './SlotHeroRow';
 
 const MAX_NAMED_LANE_COUNT = 3;
 
@@ -21,15 +23,17 @@ function describeLikelyHeroes(slotGroup, neededLanes, t) {
     return t(`picker.needs.${slotGroup}`, {lanes: neededLanes.map((lane) => t(`lanes.${lane}`)).join(', ')});
 }
 
-export function HeroPickerScreen({slot, onBack, onShowDraft, onShowBuild}) {
+export function HeroPickerScreen({slot, onBack, onShowDraft, onShowBuild, onOpenHero}) {
     const {t} = useLocalization();
     const {setHero, clearSlot} = useActions();
     const draftContext = useDraftContext();
     const {hero, isMine, slotName} = useSlot(slot);
-    const likely = {
-        heroes: rankLikelyHeroes({...draftContext, ...slot}),
-        note: describeLikelyHeroes(slot.slotGroup, listNeededLanes({...draftContext, ...slot}), t),
-    };
+    const myHeroes = useMyHeroes();
+    const likelyHeroes = rankLikelyHeroes({...draftContext, ...slot, myHeroes});
+    const likelyNote =
+        isMine && myHeroes.has(likelyHeroes[0]?.id)
+            ? t('myHeroes.first')
+            : describeLikelyHeroes(slot.slotGroup, listNeededLanes({...draftContext, ...slot}), t);
 
     function selectHero(heroId) {
         setHero({...slot, heroId});
@@ -58,8 +62,10 @@ export function HeroPickerScreen({slot, onBack, onShowDraft, onShowBuild}) {
                 />
             </ScreenHeader>
             <HeroSearch
-                usedHeroes={indexSlotGroupsByHeroId(draftContext.draft)}
-                likely={likely}
+                header={hero && <SlotHeroRow hero={hero} onOpenHero={onOpenHero} />}
+                likelySection={{heroes: likelyHeroes, note: likelyNote}}
+                slotGroupsByHeroId={indexSlotGroupsByHeroId(draftContext.draft)}
+                getCellProps={({id}) => ({mark: myHeroes.has(id) ? 'star' : undefined})}
                 onSelectHero={selectHero}
             />
         </Screen>

@@ -1,16 +1,16 @@
 import {StyleSheet, View} from 'react-native';
 import {IconLabel, Text, Touchable} from 'app/components';
 import {useLocalization} from 'app/i18n';
-import {layout, spacing} from 'app/theme';
+import {colors, layout, sizes, spacing} from 'app/theme';
 import {RATE_COLUMNS} from 'core/tierList';
-import {columnStyles} from './columnStyles';
+import {columnStyles, MAX_COLUMN_FONT_SCALE} from './columns';
 
 export function TierListHeader({sort, onSortByColumn}) {
     const {t} = useLocalization();
     const directionIcon = sort.isDescending ? 'arrow-down' : 'arrow-up';
     const directionLabel = t(sort.isDescending ? 'tierList.descending' : 'tierList.ascending');
 
-    function renderSortButton(column, style) {
+    function renderSortButton(column) {
         const isSorted = column === sort.column;
         const columnName = t(`tierList.columns.${column}`);
         const label = t('tierList.sortBy', {column: columnName});
@@ -19,14 +19,14 @@ export function TierListHeader({sort, onSortByColumn}) {
             <Touchable
                 key={column}
                 aria-label={isSorted ? `${label}, ${directionLabel}` : label}
-                hitSlop={{top: 10}}
                 onPress={() => onSortByColumn(column)}
-                style={[styles.button, style]}>
+                style={[styles.button, columnStyles[column]]}>
                 <IconLabel
                     icon={isSorted ? directionIcon : 'unfold-more-horizontal'}
                     variant="overline"
                     color={isSorted ? 'accent' : 'muted'}
                     label={columnName}
+                    maxFontScale={MAX_COLUMN_FONT_SCALE}
                     style={styles.label}
                 />
             </Touchable>
@@ -34,24 +34,18 @@ export function TierListHeader({sort, onSortByColumn}) {
     }
 
     return (
-        <>
-            <Text variant="micro" color="muted" style={styles.legend}>
-                {t('tierList.legend')}
+        <View style={[columnStyles.row, styles.header]}>
+            {renderSortButton('tier')}
+            <Text variant="overline" color="muted" maxFontScale={MAX_COLUMN_FONT_SCALE} style={layout.fill}>
+                {t('tierList.hero')}
             </Text>
-            <View style={columnStyles.row}>
-                {renderSortButton('tier', styles.tierButton)}
-                <Text variant="overline" color="muted" style={layout.fill}>
-                    {t('tierList.hero')}
-                </Text>
-                {RATE_COLUMNS.map((column) => renderSortButton(column, columnStyles.rate))}
-            </View>
-        </>
+            {RATE_COLUMNS.map(renderSortButton)}
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
-    legend: {paddingHorizontal: spacing.lg, paddingTop: spacing.xs},
-    button: {justifyContent: 'center', minHeight: 34},
-    tierButton: {width: 82},
+    header: {backgroundColor: colors.background},
+    button: {justifyContent: 'center', height: sizes.touchTarget},
     label: {gap: spacing.xxs},
 });

@@ -1,41 +1,54 @@
-import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {GameIcon, Glow, RateBar, Text, TierBadge, Touchable} from 'app/components';
+import {CornerMark, GameIcon, Glow, RateBar, Text, TierBadge, Touchable} from 'app/components';
+import {useTextMeasure} from 'app/hooks/useTextMeasure';
 import {useLocalization} from 'app/i18n';
 import {gameIconSizes, iconSizes, layout, spacing} from 'app/theme';
 import {RATE_COLUMNS} from 'core/tierList';
-import {columnStyles} from './columnStyles';
+import {columnStyles, MAX_COLUMN_FONT_SCALE} from './columns';
+import {PATCH_CHANGE_MARKS} from './patchChangeMarks';
 
-export const TIER_ROW_HEIGHT = 52;
-
-const MAX_FULL_SIZE_NAME_LENGTH = 9;
-
-export const TierListRow = memo(function TierListRow({hero, tierRow, barColumn, barShare, onOpenHero}) {
+/** The rate in `barColumn` has a bar filled to `barShare`. A name or roles wider than `nameWidth` shrink, then wrap. */
+export function TierListRow({hero, tierRow, patchChange, barColumn, barShare, nameWidth, onOpenHero}) {
     const {t, getPackText, formatPercent} = useLocalization();
+    const measureText = useTextMeasure();
     const name = getPackText(hero.names);
-    const rateLabels = RATE_COLUMNS.map(
-        (column) => `${t(`tierList.columns.${column}`)} ${formatPercent(tierRow[column])}`,
-    );
+    const roleNames = hero.roles.map((role) => t(`roles.${role}`));
+    const rolesText = roleNames.join(' · ');
+    const labelParts = [
+        name,
+        t('common.tier', {tier: tierRow.tier}),
+        ...RATE_COLUMNS.map((column) => `${t(`tierList.columns.${column}`)} ${formatPercent(tierRow[column])}`),
+        ...roleNames,
+        patchChange && t(`tierList.patchChanges.${patchChange}`),
+    ];
+
+    function findFittingVariant(text, variants) {
+        return variants.find((variant) => measureText(text, variant) <= nameWidth) ?? 'micro';
+    }
 
     return (
         <Touchable
-            aria-label={[name, t('common.tier', {tier: tierRow.tier}), ...rateLabels].join(', ')}
+            aria-label={labelParts.filter(Boolean).join(', ')}
             onPress={() => onOpenHero(hero.id)}
             style={[columnStyles.row, styles.row]}>
             {tierRow.tier === 'S' && <Glow hero={hero} style={styles.glow} />}
             <TierBadge tier={tierRow.tier} size={iconSizes.xl} />
-            <GameIcon kind="hero" iconKey={hero.iconKey} size={gameIconSizes.row} style={styles.icon} />
-            <View style={[layout.fill, styles.names]}>
-                <Text variant={name.length > MAX_FULL_SIZE_NAME_LENGTH ? 'label' : 'name'} numberOfLines={1}>
-                    {name}
-                </Text>
-                <Text variant="caption" color="secondary">
-                    {t(`roles.${hero.roles[0]}`)}
+            <View style={styles.icon}>
+                <GameIcon kind="hero" iconKey={hero.iconKey} size={gameIconSizes.row} />
+                {patchChange && <CornerMark isOutlined {...PATCH_CHANGE_MARKS[patchChange]} />}
+            </View>
+            <View style={layout.fill}>
+                <Text variant={findFittingVariant(name, ['name', 'label'])}>{name}</Text>
+                <Text variant={findFittingVariant(rolesText, ['caption'])} color="secondary">
+                    {rolesText}
                 </Text>
             </View>
             {RATE_COLUMNS.map((column) => (
-                <View key={column} style={columnStyles.rate}>
-                    <Text variant="figure" color={column === barColumn ? 'text' : 'secondary'} maxFontScale={1.1}>
+                <View key={column} style={columnStyles[column]}>
+                    <Text
+                        variant="figure"
+                        color={column === barColumn ? 'text' : 'secondary'}
+                        maxFontScale={MAX_COLUMN_FONT_SCALE}>
                         {formatPercent(tierRow[column])}
                     </Text>
                     {column === barColumn && <RateBar share={barShare} style={styles.bar} />}
@@ -43,12 +56,11 @@ export const TierListRow = memo(function TierListRow({hero, tierRow, barColumn, 
             ))}
         </Touchable>
     );
-});
+}
 
 const styles = StyleSheet.create({
-    row: {height: TIER_ROW_HEIGHT, overflow: 'hidden'},
+    row: {minHeight: 52, paddingVertical: spacing.xs, overflow: 'hidden'},
     glow: {left: -220, top: -70, width: 480, height: 190, opacity: 0.25},
-    icon: {marginLeft: spacing.sm, marginRight: spacing.sm},
-    names: {marginRight: -spacing.xs},
-    bar: {position: 'absolute', bottom: -5, width: 36, height: 3},
+    icon: {marginHorizontal: spacing.sm},
+    bar: {position: 'absolute', bottom: -spacing.xs, width: 36, height: 3},
 });

@@ -1,43 +1,48 @@
 import {useRef, useState} from 'react';
-import {FlatList, StyleSheet} from 'react-native';
-import {EmptyState, Glow, ScreenHeader, Text} from 'app/components';
+import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Glow, ScreenHeader, Text} from 'app/components';
+import {useMyHeroes} from 'app/hooks/useMyHeroes';
 import {useLocalization} from 'app/i18n';
-import {RoleFilter, Screen} from 'app/screenComponents';
+import {NoSearchResults, RoleFilter, Screen, SearchField} from 'app/screenComponents';
 import {useCatalog, useRankBand} from 'app/store';
-import {createRateScale, DEFAULT_SORT, listTierRows, toggleSort} from 'core/tierList';
+import {layout, spacing} from 'app/theme';
+import {findSubmittedHeroId, isQueryBlank} from 'core/search';
+import {DEFAULT_SORT, listTierRows, toggleSort} from 'core/tierList';
+import {LaneFilter} from './LaneFilter';
 import {RankBandSelector} from './RankBandSelector';
-import {TierListHeader} from './TierListHeader';
-import {TIER_ROW_HEIGHT, TierListRow} from './TierListRow';
+import {TierListLegend} from './TierListLegend';
+import {TierTable} from './TierTable';
 
-function getRowLayout(_, index) {
-    return {length: TIER_ROW_HEIGHT, offset: TIER_ROW_HEIGHT * index, index};
-}
-
-// Keying by index lets a filter or sort update the mounted rows instead of mounting new ones.
-function getRowKey(_, index) {
-    return String(index);
-}
+/** In a lower window, the legend would push the first search result under the keyboard. */
+const MIN_HEIGHT_FOR_SEARCH_LEGEND = 720;
 
 export function TierListScreen({onOpenHero, onOpenAbout}) {
     const {t, formatDate} = useLocalization();
     const catalog = useCatalog();
     const rankBand = useRankBand();
+    const myHeroes = useMyHeroes();
+    const {height} = useWindowDimensions();
     const listRef = useRef(null);
-    const [role, setRole] = useState(null);
-    const [sort, setSort] = useState(DEFAULT_SORT);
-    const tierRows = listTierRows({catalog, rankBand, role, sort});
-    const barColumn = sort.column === 'tier' ? 'winRate' : sort.column;
-    const getBarShare = createRateScale(tierRows, barColumn);
-    const scrollToTop = () => listRef.current.scrollToOffset({offset: 0, animated: false});
+    const [filters, setFilters] = useState({query: '', role: null, lane: null, sort: DEFAULT_SORT});
+    const tierRows = listTierRows({catalog, rankBand, myHeroes, ...filters});
+    const hasLegend = tierRows.length > 0 && (isQueryBlank(filters.query) || height >= MIN_HEIGHT_FOR_SEARCH_LEGEND);
 
-    function selectRole(selectedRole) {
-        setRole(selectedRole);
-        scrollToTop();
+    function updateFilters(changes) {
+        setFilters({...filters, ...changes});
+        listRef.current.getScrollResponder()?.scrollTo({y: 0, animated: false});
     }
 
-    function sortByColumn(column) {
-        setSort(toggleSort(sort, column));
-        scrollToTop();
+    function openHero(heroId) {
+        Keyboard.dismiss();
+        onOpenHero(heroId);
+    }
+
+    function submitQuery() {
+        const listedHeroIds = tierRows.map((tierRow) => tierRow.heroId);
+        const heroId = findSubmittedHeroId({catalog, query: filters.query, listedHeroIds});
+        if (heroId !== null) {
+            openHero(heroId);
+        }
     }
 
     return (
@@ -51,26 +56,26 @@ export function TierListScreen({onOpenHero, onOpenAbout}) {
                 </Text>
             </ScreenHeader>
             <RankBandSelector />
-            <RoleFilter selectedRole={role} onSelectRole={selectRole} />
-            <TierListHeader sort={sort} onSortByColumn={sortByColumn} />
-            <FlatList
+            <View style={[layout.row, styles.searchRow]}>
+                <SearchField
+                    query={filters.query}
+                    onChangeQuery={(query) => updateFilters({query})}
+                    onSubmit={submitQuery}
+                    style={layout.fill}
+                />
+                <LaneFilter selectedLane={filters.lane} onSelectLane={(lane) => updateFilters({lane})} />
+            </View>
+            <RoleFilter selectedRole={filters.role} onSelectRole={(role) => updateFilters({role})} />
+            {/* The key returns the list to the top, also when the rank band changes on the Draft tab. */}
+            <TierTable
+                key={rankBand}
                 ref={listRef}
-                data={tierRows}
-                keyExtractor={getRowKey}
-                getItemLayout={getRowLayout}
-                renderItem={({item}) => (
-                    <TierListRow
-                        hero={catalog.heroesById.get(item.heroId)}
-                        tierRow={item}
-                        barColumn={barColumn}
-                        barShare={getBarShare(item)}
-                        onOpenHero={onOpenHero}
-                    />
-                )}
-                ListEmptyComponent={<EmptyState title={t('tierList.empty')} />}
-                initialNumToRender={10}
-                maxToRenderPerBatch={6}
-                windowSize={2}
+                tierRows={tierRows}
+                sort={filters.sort}
+                onSortByColumn={(column) => updateFilters({sort: toggleSort(filters.sort, column)})}
+                onOpenHero={openHero}
+                ListHeaderComponent={hasLegend ? <TierListLegend /> : null}
+                ListEmptyComponent={<NoSearchResults filters={filters} onUpdateFilters={updateFilters} />}
             />
         </Screen>
     );
@@ -79,4 +84,5 @@ export function TierListScreen({onOpenHero, onOpenAbout}) {
 const styles = StyleSheet.create({
     glow: {left: -240, top: -130, width: 500, height: 300, opacity: 0.3},
     dataDate: {textAlign: 'right'},
+    searchRow: {marginHorizontal: spacing.lg, marginTop: spacing.xs},
 });

@@ -14,7 +14,7 @@ function getFirstRow() {
 }
 
 it('lists the best tier first, with one decimal', () => {
-    expect(getFirstRow()).toHaveAccessibleName('Khufra, Tier S, Win 52.3%, Pick 1.0%, Ban 1.0%');
+    expect(getFirstRow()).toHaveAccessibleName('Khufra, Tier S, Win 52.3%, Pick 1.0%, Ban 1.0%, Tank');
 });
 
 it('uses a decimal comma in Indonesian', async () => {
