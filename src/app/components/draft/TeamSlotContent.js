@@ -6,14 +6,14 @@ import {addAlpha, colors, iconSizes, layout, radius, SLOT_GROUP_COLORS} from 'ap
 const PLATE_COLORS = {allies: 'allyPlate', enemies: 'enemyPlate'};
 
 /** The inside of an ally or enemy slot. A compact empty slot has no plate for its `emptyLabel`. */
-export function TeamSlotContent({hero, slotGroup, isMine, emptyLabel, isCompact = false}) {
+export function TeamSlotContent({hero, slotGroup, isMine, emptyLabel, isCompact = false, nameVariant}) {
     const labelColor = isMine ? 'accent' : SLOT_GROUP_COLORS[slotGroup];
     const plateColor = isMine ? 'accent' : PLATE_COLORS[slotGroup];
 
     return (
         <>
             {hero ? (
-                <HeroCard hero={hero} plateColor={plateColor} isCompact={isCompact} />
+                <HeroCard hero={hero} plateColor={plateColor} isCompact={isCompact} nameVariant={nameVariant} />
             ) : (
                 <View style={[styles.empty, {borderColor: addAlpha(colors[labelColor], 0.35)}]}>
                     <View style={[layout.fill, layout.center]}>
@@ -29,7 +29,6 @@ export function TeamSlotContent({hero, slotGroup, isMine, emptyLabel, isCompact 
                             <FittedName
                                 name={emptyLabel}
                                 variant={isMine ? 'label' : 'caption'}
-
                                 color={isMine ? 'onAccent' : labelColor}
                             />
                         </View>
