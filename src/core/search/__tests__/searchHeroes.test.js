@@ -52,7 +52,7 @@ describe('searchHeroes', () => {
         ['forgives a typo in each word', 'popl and kuppaa', ['popol-and-kupa']],
         ['forgives no typo in two letters', 'hk', []],
         ['adds no typo match to a prefix match', 'yin', ['yin']],
-        ['matches nothing by the initial of an unknown name', 'k zzzz', []],
+        ['matches nothing by the initial of an unknown name', 'k nobody', []],
         ['matches nothing for another script', '英雄', []],
     ])('%s', (_, query, expectedIds) => {
         expect(getIds(searchHeroes({catalog, query}))).toEqual(expectedIds);
