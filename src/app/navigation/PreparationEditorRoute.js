@@ -1,34 +1,32 @@
-import {useEffect, useState} from 'react';
-import {getFirstStepIndex} from 'app/screens/preparationEditor/editorSteps';
+import {useEffect} from 'react';
 import {PreparationEditorScreen} from 'app/screens/preparationEditor/PreparationEditorScreen';
+import {usePreparationEditor} from 'app/screens/preparationEditor/usePreparationEditor';
 import {guardNavigation} from './guardNavigation';
 
-/** Owns the editor's step, so that Android's Back button returns to the previous step before it leaves. */
+/**
+ * The route's parameters are `{preparation}`, `{heroId, lane}` or none, with an optional `firstStep`. The editor's
+ * state is held here, so that Android's Back button acts like the editor's own.
+ */
 export function PreparationEditorRoute({navigation, route}) {
-    const {preparation, heroId, lane} = route.params ?? {};
-    const {goBack, pop} = guardNavigation(navigation);
-    const firstStepIndex = getFirstStepIndex({preparation, heroId});
-    const [stepIndex, setStepIndex] = useState(firstStepIndex);
+    const {preparation, firstStep, ...heroAndLane} = route.params ?? {};
+    const {heroId, lane} = preparation ?? heroAndLane;
+    const {pop} = guardNavigation(navigation);
+    const editor = usePreparationEditor({
+        initialForm: {heroId, lane, editedPreparation: preparation},
+        firstStep: firstStep ?? (heroId ? 'emblemId' : 'heroId'),
+        onClose: pop,
+    });
 
     useEffect(
         () =>
             navigation.addListener('beforeRemove', (event) => {
-                if (event.data.action.type === 'GO_BACK' && stepIndex > firstStepIndex) {
+                if (event.data.action.type === 'GO_BACK') {
                     event.preventDefault();
-                    setStepIndex(stepIndex - 1);
+                    editor.goBack();
                 }
             }),
-        [navigation, stepIndex, firstStepIndex],
+        [navigation, editor],
     );
 
-    return (
-        <PreparationEditorScreen
-            editedPreparation={preparation}
-            initialChoices={preparation ?? {heroId, lane}}
-            stepIndex={stepIndex}
-            onChangeStep={setStepIndex}
-            onBack={goBack}
-            onDone={pop}
-        />
-    );
+    return <PreparationEditorScreen editor={editor} onClose={pop} />;
 }

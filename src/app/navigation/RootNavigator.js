@@ -6,7 +6,15 @@ import {RetainedView} from 'app/components';
 import {useAppState} from 'app/store';
 import {colors} from 'app/theme';
 import {PreparationEditorRoute} from './PreparationEditorRoute';
-import {AboutRoute, BuildRoute, CreditsRoute, HeroDetailRoute, HeroPickerRoute, PrivacyRoute} from './stackRoutes';
+import {
+    AboutRoute,
+    BuildRoute,
+    CreditsRoute,
+    HeroDetailRoute,
+    HeroPickerRoute,
+    HeroPoolRoute,
+    PrivacyRoute,
+} from './stackRoutes';
 import {TabsRoute} from './TabsRoute';
 
 const Stack = createNativeStackNavigator();
@@ -28,6 +36,7 @@ export function RootNavigator() {
                     <Stack.Screen name="HeroPicker" component={HeroPickerRoute} />
                     <Stack.Screen name="Build" component={BuildRoute} />
                     <Stack.Screen name="HeroDetail" component={HeroDetailRoute} />
+                    <Stack.Screen name="HeroPool" component={HeroPoolRoute} />
                     <Stack.Screen name="PreparationEditor" component={PreparationEditorRoute} />
                     <Stack.Screen name="About" component={AboutRoute} />
                     <Stack.Screen name="Credits" component={CreditsRoute} />

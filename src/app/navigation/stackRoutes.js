@@ -5,6 +5,7 @@ import {PrivacyScreen} from 'app/screens/about/PrivacyScreen';
 import {BuildScreen} from 'app/screens/build/BuildScreen';
 import {HeroDetailScreen} from 'app/screens/heroDetail/HeroDetailScreen';
 import {HeroPickerScreen} from 'app/screens/heroPicker/HeroPickerScreen';
+import {HeroPoolScreen} from 'app/screens/heroPool/HeroPoolScreen';
 import {guardNavigation} from './guardNavigation';
 
 export function HeroPickerRoute({navigation, route}) {
@@ -42,10 +43,14 @@ export function HeroDetailRoute({navigation, route}) {
             heroId={heroId}
             onBack={goBack}
             onOpenHero={(relatedHeroId) => push('HeroDetail', {heroId: relatedHeroId})}
-            onAddPreparation={(lane) => navigate('PreparationEditor', {heroId, lane})}
+            onAddPreparation={(lane) => navigate('PreparationEditor', {heroId, lane, firstStep: 'lane'})}
             onEditPreparation={(preparation) => navigate('PreparationEditor', {preparation})}
         />
     );
+}
+
+export function HeroPoolRoute({navigation}) {
+    return <HeroPoolScreen onBack={guardNavigation(navigation).goBack} />;
 }
 
 export function AboutRoute({navigation}) {

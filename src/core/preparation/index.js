@@ -70,17 +70,3 @@ export function listUsablePreparations(catalog, preparations) {
 
     return sortByKey(usablePreparations, getPreparationKey);
 }
-
-/**
- * Returns true when an edit moves a Preparation onto the hero and lane of another one.
- *
- * @param {Preparation[]} preparations
- * @param {Preparation} editedPreparation
- * @param {{heroId: string, lane: Lane}} target
- * @returns {boolean}
- */
-export function wouldOverwriteAnother(preparations, editedPreparation, target) {
-    const isMoved = getPreparationKey(editedPreparation) !== getPreparationKey(target);
-
-    return isMoved && findPreparation(preparations, target) !== undefined;
-}

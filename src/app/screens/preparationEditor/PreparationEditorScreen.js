@@ -1,30 +1,29 @@
-import {StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {Glow, IconButton, LaneLabel, ScreenHeader} from 'app/components';
 import {HeroTitle} from 'app/components/hero';
 import {useLocalization} from 'app/i18n';
 import {HeroSearch, Screen} from 'app/screenComponents';
-import {useActions} from 'app/store';
+import {useActions, useCatalog} from 'app/store';
 import {gameIconSizes} from 'app/theme';
+import {ConfirmationSheet} from './ConfirmationSheet';
 import {EditorFooter} from './EditorFooter';
-import {EDITOR_STEPS} from './editorSteps';
+import {EmblemStep} from './EmblemStep';
+import {LaneStep} from './LaneStep';
+import {SpellStep} from './SpellStep';
 import {StepIndicator} from './StepIndicator';
-import {StepOptions} from './StepOptions';
-import {usePreparationChoices} from './usePreparationChoices';
 
-export function PreparationEditorScreen({editedPreparation, initialChoices, stepIndex, onChangeStep, onBack, onDone}) {
-    const {t} = useLocalization();
+/** `editor` is the result of `usePreparationEditor`. */
+export function PreparationEditorScreen({editor, onClose}) {
+    const {t, getHeroName} = useLocalization();
     const {deletePreparation} = useActions();
-    const {hero, choices, setChoice} = usePreparationChoices(initialChoices);
-    const step = hero ? EDITOR_STEPS[stepIndex] : 'heroId';
-
-    function selectHero(heroId) {
-        setChoice('heroId', heroId);
-        onChangeStep(EDITOR_STEPS.indexOf('lane'));
-    }
+    const {step, resolvedForm} = editor;
+    const hero = useCatalog().heroesById.get(resolvedForm?.choices.heroId);
+    const displayedPreparation = step === 'heroId' ? undefined : resolvedForm.existingPreparation;
+    const isEditing = Boolean(editor.editedPreparation ?? displayedPreparation);
 
     async function handleDelete() {
-        if (await deletePreparation(editedPreparation)) {
-            onDone();
+        if (await deletePreparation(displayedPreparation)) {
+            onClose();
         }
     }
 
@@ -32,38 +31,51 @@ export function PreparationEditorScreen({editedPreparation, initialChoices, step
         <Screen>
             <Glow hero={hero} style={styles.glow} />
             <ScreenHeader
-                title={t(editedPreparation ? 'preparation.editTitle' : 'preparation.addTitle')}
-                onBack={onBack}>
-                {editedPreparation && (
+                title={t(isEditing ? 'preparation.editTitle' : 'preparation.addTitle')}
+                onBack={editor.goBack}>
+                {displayedPreparation && (
                     <IconButton icon="trash-can-outline" label={t('common.delete')} onPress={handleDelete} />
                 )}
             </ScreenHeader>
             <StepIndicator
-                stepIndex={EDITOR_STEPS.indexOf(step)}
-                canChangeStep={Boolean(hero)}
-                onChangeStep={onChangeStep}
+                currentStep={step}
+                lastEnabledStep={editor.lastEnabledStep}
+                onSelectStep={editor.selectStep}
             />
             {step === 'heroId' ? (
-                <HeroSearch onSelectHero={selectHero} />
+                <HeroSearch onSelectHero={editor.selectHero} />
             ) : (
                 <>
                     <HeroTitle hero={hero} iconSize={gameIconSizes.banner}>
-                        <LaneLabel lane={choices.lane} />
+                        <LaneLabel lane={resolvedForm.choices.lane} />
                     </HeroTitle>
-                    <StepOptions
-                        key={step}
-                        step={step}
-                        choices={choices}
-                        onSelect={(value) => setChoice(step, value)}
-                    />
-                    <EditorFooter
-                        choices={choices}
-                        editedPreparation={editedPreparation}
-                        stepIndex={stepIndex}
-                        onChangeStep={onChangeStep}
-                        onSaved={onDone}
-                    />
+                    <ScrollView key={step}>
+                        {step === 'lane' && (
+                            <LaneStep
+                                hero={hero}
+                                selectedLane={resolvedForm.choices.lane}
+                                onSelectLane={editor.selectLane}
+                            />
+                        )}
+                        {step === 'emblemId' && (
+                            <EmblemStep resolvedForm={resolvedForm} onChange={editor.updateLoadout} />
+                        )}
+                        {step === 'spellId' && (
+                            <SpellStep resolvedForm={resolvedForm} onChange={editor.updateLoadout} />
+                        )}
+                    </ScrollView>
+                    <EditorFooter editor={editor} onSaved={onClose} />
                 </>
+            )}
+            {editor.isConfirmingDiscard && hero && (
+                <ConfirmationSheet
+                    title={t('preparation.discardTitle')}
+                    description={t('preparation.discardDescription', {hero: getHeroName(hero.id)})}
+                    cancelLabel={t('preparation.keepEditing')}
+                    confirmLabel={t('preparation.discard')}
+                    onCancel={editor.cancelDiscard}
+                    onConfirm={onClose}
+                />
             )}
         </Screen>
     );

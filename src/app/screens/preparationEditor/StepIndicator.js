@@ -15,22 +15,22 @@ function getStepAppearance(index, currentIndex) {
     return {icon: `numeric-${index + 1}-circle-outline`, color: 'muted', barColor: colors.divider};
 }
 
-export function StepIndicator({stepIndex, canChangeStep, onChangeStep}) {
+export function StepIndicator({currentStep, lastEnabledStep, onSelectStep}) {
     const {t} = useLocalization();
 
     return (
         <View role="tablist" style={styles.steps}>
             {EDITOR_STEPS.map((step, index) => {
-                const {icon, color, barColor} = getStepAppearance(index, stepIndex);
+                const {icon, color, barColor} = getStepAppearance(index, EDITOR_STEPS.indexOf(currentStep));
 
                 return (
                     <Touchable
                         key={step}
                         role="tab"
-                        aria-selected={index === stepIndex}
-                        disabled={!canChangeStep}
+                        aria-selected={step === currentStep}
+                        disabled={index > EDITOR_STEPS.indexOf(lastEnabledStep)}
                         isDimmed={false}
-                        onPress={() => onChangeStep(index)}
+                        onPress={() => onSelectStep(step)}
                         style={styles.step}>
                         <View style={[styles.bar, {backgroundColor: barColor}]} />
                         <IconLabel

@@ -1,105 +1,96 @@
-import {screen} from '@testing-library/react-native';
-import {createPreparation} from 'test/factories';
-import {pressAndroidBack, pressButtons, pressControl, renderApp} from 'test/renderApp';
+import {fireEvent, screen} from '@testing-library/react-native';
+import {createCatalog} from 'core/content';
+import {createPack, createPreparation, HERO_OPTIONS} from 'test/factories';
+import {pressButtons, pressControl, renderApp, runAndSettle} from 'test/renderApp';
 
-const SAVED_ROW = 'Kagura, Mid, Assassin, Purify';
+const KAGURA = createPreparation();
+const MIYA = createPreparation({heroId: 'miya', lane: 'gold'});
+const SIX_HERO_IDS = ['atlas', 'chou', 'estes', 'fanny', 'franco', 'kagura'];
 
-async function openPreparations(preparations) {
-    const {services} = await renderApp({preparations});
+async function openPreparations(storedState) {
+    const {store} = await renderApp(storedState);
     await pressControl('tab', 'Preparation');
 
-    return services;
+    return store;
 }
 
-function listRowLabels() {
-    return screen.queryAllByRole('button', {name: /^Kagura, /}).map((row) => row.props.accessibilityLabel);
+function deleteWithTalkBack(name) {
+    const row = screen.getByRole('button', {name});
+
+    return runAndSettle(() => fireEvent(row, 'accessibilityAction', {nativeEvent: {actionName: 'delete'}}));
 }
 
-async function moveSavedRowToGold() {
-    await pressButtons(SAVED_ROW);
-    await pressControl('tab', 'Lane');
-    await pressControl('radio', 'Gold');
-    await pressButtons('Next: emblem', 'Next: spell', 'Save');
-}
+describe('the card of my heroes', () => {
+    it('asks for heroes while there are none', async () => {
+        await openPreparations();
 
-it('adds an entry in four steps', async () => {
-    await openPreparations([]);
+        expect(screen.getByText('Star the heroes you play')).toBeOnTheScreen();
+    });
 
-    await pressButtons('Add preparation', 'Kagura', 'Next: emblem');
-    await pressControl('radio', 'Assassin');
-    await pressButtons('Next: spell');
-    await pressControl('radio', 'Purify');
-    await pressButtons('Save');
+    it('names all of six heroes', async () => {
+        await openPreparations({poolHeroIds: SIX_HERO_IDS});
 
-    expect(listRowLabels()).toEqual([SAVED_ROW]);
+        expect(screen.getByRole('button', {name: 'My heroes, 6 heroes'})).toHaveTextContent(/FrancoKagura$/);
+    });
+
+    it('counts the heroes after the fifth when there are seven', async () => {
+        await openPreparations({poolHeroIds: [...SIX_HERO_IDS, 'miya']});
+
+        expect(screen.getByRole('button', {name: 'My heroes, 7 heroes'})).toHaveTextContent(/Franco\+2$/);
+    });
 });
 
-it('returns to the previous step on Android Back', async () => {
-    await openPreparations([]);
-    await pressButtons('Add preparation', 'Kagura', 'Next: emblem');
+describe('a row', () => {
+    it('says that it has talents of its own', async () => {
+        await openPreparations({preparations: [{...KAGURA, talentIds: ['rupture', 'tenacity', 'killing-spree']}]});
 
-    await pressAndroidBack();
+        expect(screen.getByText('Your talents')).toBeOnTheScreen();
+    });
 
-    expect(screen.getByText('Choose a lane')).toBeOnTheScreen();
+    it('is listed without its talents when one is unknown', async () => {
+        await openPreparations({preparations: [{...KAGURA, talentIds: ['rupture', 'tenacity', 'removed-talent']}]});
+
+        expect(screen.getByLabelText('Kagura, Mid, Assassin, Purify')).toBeOnTheScreen();
+    });
 });
 
-it('edits the existing entry when it is added again', async () => {
-    await openPreparations([createPreparation()]);
+describe('a deletion', () => {
+    let store;
 
-    await pressButtons('Add', 'Kagura', 'Next: emblem', 'Next: spell');
-    await pressControl('radio', 'Flicker');
-    await pressButtons('Save');
-
-    expect(listRowLabels()).toEqual(['Kagura, Mid, Assassin, Flicker']);
-});
-
-it('moves an entry to another lane', async () => {
-    await openPreparations([createPreparation()]);
-
-    await moveSavedRowToGold();
-
-    expect(listRowLabels()).toEqual(['Kagura, Gold, Assassin, Purify']);
-});
-
-it('overwrites another entry only after a confirmation', async () => {
-    await openPreparations([createPreparation(), createPreparation({lane: 'gold', spellId: 'flicker'})]);
-    await moveSavedRowToGold();
-
-    await pressButtons('Replace');
-
-    expect(listRowLabels()).toEqual(['Kagura, Gold, Assassin, Purify']);
-});
-
-it('shows the empty state after the last entry is deleted without a swipe', async () => {
-    await openPreparations([createPreparation()]);
-
-    await pressButtons(SAVED_ROW, 'Delete');
-
-    expect(screen.getByText('No preparations yet')).toBeOnTheScreen();
-});
-
-it('restores a deleted entry with Undo', async () => {
-    await openPreparations([createPreparation()]);
-
-    await pressButtons(SAVED_ROW, 'Delete', 'Undo');
-
-    expect(listRowLabels()).toEqual([SAVED_ROW]);
-});
-
-describe('a failed save', () => {
     beforeEach(async () => {
-        const services = await openPreparations([createPreparation()]);
-        services.storage.failsWrites = true;
-        await pressButtons(SAVED_ROW, 'Next: spell');
-        await pressControl('radio', 'Flicker');
-        await pressButtons('Save');
+        store = await openPreparations({preparations: [KAGURA, MIYA]});
+        await deleteWithTalkBack(/^Kagura, Mid/);
     });
 
-    it('tells the player', () => {
-        expect(screen.getByText(/^Could not save/)).toBeOnTheScreen();
+    it('is confirmed with its entry', () => {
+        expect(screen.getByText('Deleted Kagura, Mid')).toBeOnTheScreen();
     });
 
-    it('keeps the choices in the editor', () => {
-        expect(screen.getByRole('radio', {name: 'Flicker'})).toBeChecked();
+    it('is counted in the confirmation of the next one', async () => {
+        await deleteWithTalkBack(/^Miya, Gold/);
+
+        expect(screen.getByText('Deleted Miya, Gold and 1 more')).toBeOnTheScreen();
+    });
+
+    it('of the last entry shows the empty state', async () => {
+        await deleteWithTalkBack(/^Miya, Gold/);
+
+        expect(screen.getByText('No preparations yet')).toBeOnTheScreen();
+    });
+
+    it('is undone together with the next one', async () => {
+        await deleteWithTalkBack(/^Miya, Gold/);
+
+        await pressButtons('Undo');
+
+        expect(screen.getAllByLabelText(/Assassin, Purify$/)).toHaveLength(2);
+    });
+
+    it('can be undone after a new pack drops its hero', async () => {
+        const heroes = HERO_OPTIONS.filter(({id}) => ['miya', 'chou'].includes(id));
+
+        await runAndSettle(() => store.actions.replaceCatalog(createCatalog(createPack({heroes}))));
+
+        expect(screen.getByRole('button', {name: 'Undo'})).toBeOnTheScreen();
     });
 });
