@@ -1,10 +1,120 @@
-import {FIXABLE_CONFLICT, LONG_NAMES, MY_TURN, PREPARED_DRAFT} from '../storedStates';
+import releasedPack from '../../../test/fixtures/pack-1.0.0.json';
+import {
+    createDraftState,
+    createTrialState,
+    FALLBACK_BUILD,
+    FIXABLE_CONFLICT,
+    LONG_NAMES,
+    MY_TURN,
+    PREPARATIONS,
+    PREPARED_DRAFT,
+} from '../storedStates';
+
+const VERSION_1_PACK = {contentPack: {...releasedPack, version: 9999}};
+const TIME_BAR = createTrialState(23.8);
+const ALLY_LANES = ['mid', 'jungle', 'gold', 'exp', 'roam'];
+
+const MATCH = {
+    ...PREPARATIONS,
+    ...createDraftState(['cecilion', 'ling', 'lesley', 'aldous', 'hylos'], ALLY_LANES, {
+        enemies: ['estes', 'saber', 'valir', 'popol-and-kupa', 'khaleed'],
+    }),
+};
+
+const PARTIAL_TEAM = createDraftState([null, 'yi-sun-shin', 'beatrix'], [null, 'jungle', 'gold'], {
+    enemies: ['popol-and-kupa', 'guinevere', 'floryn', 'minsitthar', 'gatotkaca'],
+});
+
+const LONG_NAME_MATCH = {...TIME_BAR, draft: {...PARTIAL_TEAM.draft, laneOpponentId: 'popol-and-kupa'}};
+
+const TANK_MATCH = {
+    ...TIME_BAR,
+    ...createDraftState([null, 'gatotkaca'], [null, 'roam'], {
+        enemies: ['popol-and-kupa', 'esmeralda', 'floryn', 'yi-sun-shin', 'eudora'],
+    }),
+};
+
+const FALLBACK_MATCH = {
+    ...TIME_BAR,
+    draft: {...FALLBACK_BUILD.draft, enemies: LONG_NAMES.draft.enemies},
+};
+
+const CROWDED_LANE = {
+    ...TIME_BAR,
+    ...createDraftState(['yi-sun-shin', 'lancelot', 'popol-and-kupa'], ['jungle', 'jungle', 'jungle'], {
+        laneManual: [false, false, true],
+    }),
+};
+
+const LESLEY_DRAFT = {
+    ...TIME_BAR,
+    heroPool: ['popol-and-kupa'],
+    ...createDraftState(['ling', null, 'terizla', 'kagura'], ['jungle', null, 'exp', 'mid'], {
+        enemies: ['lesley'],
+        bans: [],
+    }),
+};
+
+const LESLEY_COUNTERS_BANNED = {
+    ...VERSION_1_PACK,
+    ...createDraftState([], [], {
+        enemies: ['lesley'],
+        bans: releasedPack.heroMeta.filter(({counters}) => counters.includes('lesley')).map(({heroId}) => heroId),
+    }),
+};
+
+function listAppScenes(t) {
+    const matchTab = /^Match$/;
+
+    return {
+        match: {state: MATCH, taps: [matchTab]},
+        'match-long-names': {state: LONG_NAME_MATCH, taps: [matchTab]},
+        'match-fallback': {state: FALLBACK_MATCH, taps: [matchTab]},
+        'match-pack-1': {state: {...MATCH, ...VERSION_1_PACK}, taps: [matchTab]},
+        'match-opponent-sheet': {state: MATCH, taps: [matchTab, /opponent/]},
+        'match-points-sheet': {state: MATCH, taps: [matchTab, t('match.points.title')]},
+    };
+}
+
+function listMatchViewScenes(t) {
+    const buildStrip = /build/i;
+    const matchupTab = t('match.panel.pages.matchup');
+
+    return {
+        'panel-build': {state: MATCH},
+        'panel-build-mid-draft': {state: PREPARED_DRAFT, taps: [buildStrip]},
+        'panel-build-long-names': {state: LONG_NAME_MATCH, taps: [buildStrip]},
+        'panel-build-tank': {state: TANK_MATCH, taps: [buildStrip]},
+        'panel-build-fallback': {state: FALLBACK_MATCH, taps: [buildStrip]},
+        'panel-build-pack-1': {state: {...MATCH, ...VERSION_1_PACK}},
+        'panel-matchup': {state: MATCH, taps: [matchupTab]},
+        'panel-matchup-long-names': {state: LONG_NAME_MATCH, taps: [buildStrip, matchupTab]},
+        'panel-matchup-tank': {state: TANK_MATCH, taps: [buildStrip, matchupTab]},
+        'panel-matchup-pack-1': {state: {...MATCH, ...VERSION_1_PACK}, taps: [matchupTab]},
+        'panel-item': {state: MATCH, taps: ['Sea Halberd']},
+        'panel-item-boots': {state: TANK_MATCH, taps: [buildStrip, /Boots/]},
+        'panel-item-also-consider': {state: FALLBACK_MATCH, taps: [buildStrip, 'Tough Boots']},
+        'panel-item-pack-1': {state: {...MATCH, ...VERSION_1_PACK}, taps: ['Sea Halberd']},
+    };
+}
+
+function listSlotEditorScenes(t) {
+    const firstEnemy = t('slot.enemies', {number: 1});
+    const thirdEnemy = t('slot.enemies', {number: 3});
+    const thirdAlly = t('slot.allies', {number: 3});
+
+    return {
+        'panel-slot-editor': {state: FIXABLE_CONFLICT, taps: [thirdAlly]},
+        'panel-slot-editor-long-names': {state: CROWDED_LANE, taps: [thirdAlly]},
+        'panel-slot-editor-empty': {state: MY_TURN, taps: [t('panel.lanes')]},
+        'panel-enemy-editor': {state: MY_TURN, taps: [thirdEnemy]},
+        'panel-enemy-editor-long-names': {state: LESLEY_DRAFT, taps: [firstEnemy]},
+        'panel-enemy-editor-full-team': {state: {...MATCH, ...TIME_BAR}, taps: [t('match.panel.draft'), thirdEnemy]},
+        'panel-enemy-editor-no-counters': {state: LESLEY_COUNTERS_BANNED, taps: [firstEnemy]},
+        'panel-enemy-editor-pack-1': {state: {...MY_TURN, ...VERSION_1_PACK}, taps: [thirdEnemy]},
+    };
+}
 
 export function listMatchScenes(t) {
-    return {
-        'panel-build': {state: PREPARED_DRAFT, taps: [/build/i]},
-        'panel-build-jungle': {state: LONG_NAMES, taps: [/build/i]},
-        'panel-slot-editor': {state: FIXABLE_CONFLICT, taps: [t('slot.allies', {number: 3})]},
-        'panel-slot-editor-empty': {state: MY_TURN, taps: [t('panel.lanes')]},
-    };
+    return {...listAppScenes(t), ...listMatchViewScenes(t), ...listSlotEditorScenes(t)};
 }

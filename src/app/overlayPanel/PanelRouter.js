@@ -3,19 +3,19 @@ import {RetainedView} from 'app/components';
 import {useAppState} from 'app/store';
 import {arePicksComplete} from 'core/draft';
 import {BansView} from './BansView';
-import {BuildView} from './BuildView';
 import {LandscapeDraftView} from './draftView/LandscapeDraftView';
 import {PortraitDraftView} from './draftView/PortraitDraftView';
+import {MatchView} from './match/MatchView';
 import {PickerView} from './picker/PickerView';
 import {ResetView} from './ResetView';
-import {SlotEditorView} from './SlotEditorView';
+import {SlotEditorView} from './slotEditor/SlotEditorView';
 import {usePanelLayout} from './usePanelLayout';
 
 const VIEWS_BY_NAME = {
     picker: PickerView,
     slotEditor: SlotEditorView,
     bans: BansView,
-    match: BuildView,
+    match: MatchView,
     reset: ResetView,
 };
 

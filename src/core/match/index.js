@@ -2,4 +2,4 @@
 
 export {compareTeamDurations, summarizeHeroDurations} from './durations';
 export {listFreeCounters} from './listFreeCounters';
-export {isMatchReady, MATCHUP_RELATIONS, summarizeMatch} from './summarizeMatch';
+export {isMatchReady, summarizeMatch} from './summarizeMatch';

@@ -7,8 +7,8 @@ import {compareTeamDurations} from './durations';
 /** @import {Catalog, Lane} from 'core/content' */
 /** @import {DraftState} from 'core/draft' */
 
-/** In the order that matchups are listed. Null stands for an unlisted pair. */
-export const MATCHUP_RELATIONS = ['weakTo', 'counters', null];
+/** Null stands for an unlisted pair. */
+const RELATION_ORDER = ['weakTo', 'counters', null];
 
 /**
  * @typedef {object} EnemyMatchup
@@ -30,7 +30,7 @@ export const MATCHUP_RELATIONS = ['weakTo', 'counters', null];
  * @property {import('core/build').Build} build
  * @property {EnemyMatchup[]} enemies In slot order.
  * @property {EnemyMatchup[]} matchups The same enemies by relation, each relation's largest points first.
- * @property {boolean} hasPoints True when any matchup has points.
+ * @property {boolean} hasPoints False when the pack has no points for the player's hero, as in schema 1.0.0.
  * @property {EnemyMatchup & LaneOpponentDetails} laneOpponent
  * @property {import('./durations').TeamDurations | null} durations
  * @property {number} physicalPercent The physical share of the enemy's damage.
@@ -39,7 +39,7 @@ export const MATCHUP_RELATIONS = ['weakTo', 'counters', null];
 
 function compareMatchups(first, second) {
     return (
-        MATCHUP_RELATIONS.indexOf(first.relation) - MATCHUP_RELATIONS.indexOf(second.relation) ||
+        RELATION_ORDER.indexOf(first.relation) - RELATION_ORDER.indexOf(second.relation) ||
         Math.abs(second.points ?? 0) - Math.abs(first.points ?? 0)
     );
 }
@@ -93,7 +93,7 @@ export function summarizeMatch({catalog, draft, preparations = []}) {
         build,
         enemies,
         matchups: [...enemies].sort(compareMatchups),
-        hasPoints: enemies.some(({points}) => points !== null),
+        hasPoints: catalog.metaByHeroId.get(heroId).counterPoints !== undefined,
         laneOpponent: describeLaneOpponent({catalog, draft, build, enemies}),
         durations: compareTeamDurations({catalog, draft}),
         physicalPercent: getPhysicalPercent(catalog, draft.enemies),

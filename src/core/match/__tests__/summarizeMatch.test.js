@@ -65,7 +65,7 @@ describe('matchups', () => {
         expect(summarizeDraft().enemies.map(({heroId}) => heroId)).toEqual(ENEMY_IDS);
     });
 
-    it('has points when some pairs are measured', () => {
+    it('has points on a current pack', () => {
         expect(summarizeDraft().hasPoints).toBe(true);
     });
 });

@@ -1,10 +1,13 @@
 import {StyleSheet} from 'react-native';
 import {IconLabel, Touchable} from 'app/components';
-import {colors, iconSizes, layout, sizes, spacing} from 'app/theme';
+import {colors, iconSizes, sizes, spacing} from 'app/theme';
+import {usePanelLayout} from '../usePanelLayout';
 
 export function SlotAction({icon, label, onPress}) {
+    const {isLandscape} = usePanelLayout();
+
     return (
-        <Touchable onPress={onPress} style={styles.action}>
+        <Touchable onPress={onPress} style={[styles.action, isLandscape && styles.landscapeAction]}>
             <IconLabel
                 icon={icon}
                 iconSize={iconSizes.lg}
@@ -12,7 +15,6 @@ export function SlotAction({icon, label, onPress}) {
                 variant="body"
                 color="text"
                 label={label}
-                style={layout.row}
             />
         </Touchable>
     );
@@ -20,11 +22,12 @@ export function SlotAction({icon, label, onPress}) {
 
 const styles = StyleSheet.create({
     action: {
-        flexGrow: 1,
         justifyContent: 'center',
         minHeight: sizes.panelTouchTarget,
         paddingHorizontal: spacing.sm,
         borderTopWidth: 1,
-        borderTopColor: colors.divider,
+        borderColor: colors.divider,
+        backgroundColor: colors.surface,
     },
+    landscapeAction: {flexGrow: 1, flexBasis: '50%', alignItems: 'center', borderRightWidth: 1},
 });
