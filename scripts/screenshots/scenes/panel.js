@@ -1,16 +1,79 @@
-import {createTrialState, FIXABLE_CONFLICT, LONG_NAMES, MID_DRAFT, MY_TURN, PREPARED_DRAFT} from '../storedStates';
+import pack100 from '../../../test/fixtures/pack-1.0.0.json';
+import {
+    createDraftState,
+    createTrialState,
+    LONG_NAMES,
+    MID_DRAFT,
+    PREPARATIONS,
+    UNFIXABLE_CONFLICT,
+} from '../storedStates';
+
+const POOL = {
+    heroPool: ['granger', 'melissa', 'popol-and-kupa', 'khufra', 'tigreal'],
+    settings: {languageOverride: null, handleY: 0.5, rankBand: 'high', isHintDismissed: true, isMyHeroesFirst: true},
+};
+const EXPIRING = createTrialState(23.85);
+const BANS = ['hirara', 'marcel', 'sun', 'belerick', 'carmilla', 'obsidia', 'estes', 'nolan'];
+const ENEMIES = ['rafaela', 'lesley', 'fanny', 'luo-yi'];
+
+/** A lobby in which the player is fourth, with a manual lane and a hero pool. */
+function createLobbyState(allies, allyLanes, {firstPickGroup = null, ...draftFields} = {}) {
+    const lobbyFields = {myIndex: 3, laneManual: [false, false, false, true], bans: BANS, enemies: ENEMIES};
+    const {draft} = createDraftState(allies, allyLanes, {...lobbyFields, ...draftFields});
+
+    return {...POOL, draft: {...draft, firstPickGroup}};
+}
+
+const ALLIES = ['yi-sun-shin', 'kagura', 'benedetta'];
+const LANES = ['jungle', 'mid', 'exp', 'gold'];
+const BAN_PHASE = createLobbyState([], [null, null, null, 'gold'], {enemies: [], bans: ['hirara']});
+const MY_TURN = createLobbyState(ALLIES, LANES, {firstPickGroup: 'allies'});
+const AFTER_MY_PICK = {...createLobbyState([...ALLIES, 'beatrix'], LANES), ...PREPARATIONS};
+const LONG_ENEMIES = ['esmeralda', 'guinevere', 'minsitthar', 'yi-sun-shin', 'gatotkaca'];
 
 export function listPanelScenes(t) {
     const lastEnemy = t('slot.enemies', {number: 5});
+    const enterBans = t('panel.enterBans');
 
     return {
-        panel: {state: PREPARED_DRAFT},
-        'panel-my-turn': {state: {...MY_TURN, ...createTrialState(23.8)}},
-        'panel-conflict': {state: FIXABLE_CONFLICT},
-        'panel-complete': {state: LONG_NAMES},
-        'panel-picker': {state: MID_DRAFT, taps: [lastEnemy]},
-        'panel-picker-initial': {state: MID_DRAFT, taps: [lastEnemy, 'L']},
-        'panel-bans': {state: MID_DRAFT, taps: [/^(8 bans?|bans? 8\/10)$/i]},
-        'panel-reset': {state: MID_DRAFT, taps: [t('common.reset')]},
+        panel: {state: MY_TURN},
+        'panel-empty': {},
+        'panel-ban-phase': {state: BAN_PHASE},
+        'panel-lane-filter': {state: {...MY_TURN, ...EXPIRING}, taps: [t('panel.laneFilter')]},
+        'panel-after-my-pick': {state: AFTER_MY_PICK},
+        'panel-open-lanes': {state: MID_DRAFT},
+        'panel-conflict': {
+            state: {
+                ...createLobbyState(
+                    ['popol-and-kupa', 'lancelot', 'kagura', 'chou'],
+                    ['jungle', 'jungle', 'mid', 'roam'],
+                ),
+                ...PREPARATIONS,
+                ...EXPIRING,
+            },
+        },
+        'panel-conflict-without-fix': {state: UNFIXABLE_CONFLICT},
+        'panel-long-names': {state: createLobbyState(['valentina'], ['mid'], {enemies: LONG_ENEMIES, laneManual: []})},
+        'panel-ten-bans': {state: createLobbyState(ALLIES, LANES, {bans: [...BANS, 'saber', 'kaja']})},
+        'panel-team-full': {state: createLobbyState([...ALLIES, 'beatrix', 'khufra'], [...LANES, 'roam'])},
+        'panel-complete': {state: {...LONG_NAMES, ...EXPIRING}, taps: [t('tabs.Draft')]},
+        'panel-complete-conflict': {
+            state: createLobbyState([...ALLIES, 'beatrix', 'miya'], [...LANES, 'gold'], {
+                enemies: [...ENEMIES, 'chou'],
+            }),
+            taps: [t('tabs.Draft')],
+        },
+        'panel-first-pack': {state: {...AFTER_MY_PICK, contentPack: {...pack100, version: 9999}}},
+        'panel-picker': {state: BAN_PHASE, taps: [enterBans, 'Marcel', 'Sun', 'Belerick']},
+        'panel-picker-question': {state: {...BAN_PHASE, ...EXPIRING}, taps: [enterBans, t('panel.groups.enemies')]},
+        'panel-picker-initial': {state: {...MY_TURN, ...EXPIRING}, taps: [lastEnemy, /^L$/]},
+        'panel-picker-long-name': {taps: [lastEnemy, 'P Q', 'Popol and Kupa']},
+        'panel-picker-undo': {
+            state: {...MY_TURN, ...EXPIRING},
+            taps: [t('panel.chooseHero'), 'Popol and Kupa', t('common.undo')],
+        },
+        'panel-bans': {state: {...MID_DRAFT, ...EXPIRING}, taps: [t('nextMatch.banCount', {count: 8})]},
+        'panel-reset': {state: {...AFTER_MY_PICK, ...EXPIRING}, taps: [t('common.reset')]},
+        'panel-reset-empty': {taps: [t('common.reset')]},
     };
 }

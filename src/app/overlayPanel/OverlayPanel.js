@@ -7,20 +7,20 @@ import {PanelRouter} from './PanelRouter';
 import {TimeBar} from './TimeBar';
 import {getPanelLayout, PanelLayoutContext} from './usePanelLayout';
 
-/** The width assumed before the first layout: a landscape panel on a typical phone. */
-const INITIAL_WIDTH = 351;
+/** The size assumed before the first layout: a landscape panel on a typical phone. */
+const INITIAL_SIZE = {width: 351, height: 320};
 
-/** The root of the panel's React surface. It fills the native window and takes its layout from that window's width. */
+/** The root of the panel's React surface. It fills the native window and takes its layout from that window's size. */
 export function OverlayPanel({store}) {
-    const [width, setWidth] = useState(INITIAL_WIDTH);
-    const panelLayout = getPanelLayout(width);
+    const [{width, height}, setSize] = useState(INITIAL_SIZE);
+    const panelLayout = getPanelLayout({width, height});
     // The surface stays mounted between openings, so this key returns it to its opening view.
     const panelCloseCount = useStore(store, (state) => state.overlay.panelCloseCount);
 
     return (
         <View
             testID="overlay-panel"
-            onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+            onLayout={(event) => setSize(event.nativeEvent.layout)}
             style={[styles.panel, panelLayout.isLandscape ? styles.landscape : styles.portrait]}>
             <AppProviders store={store}>
                 <PanelLayoutContext value={panelLayout}>

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {RetainedView} from 'app/components';
 import {useAppState} from 'app/store';
 import {arePicksComplete} from 'core/draft';
-import {BansView} from './BansView';
+import {BansView} from './bans/BansView';
 import {LandscapeDraftView} from './draftView/LandscapeDraftView';
 import {PortraitDraftView} from './draftView/PortraitDraftView';
 import {MatchView} from './match/MatchView';
@@ -43,7 +43,8 @@ export function PanelRouter() {
         showSlotEditor: (slot) => setRoute({name: 'slotEditor', slot}),
         showBans: () => setRoute({name: 'bans'}),
         showMatch: () => setRoute({name: 'match'}),
-        showReset: () => setRoute({name: 'reset'}),
+        showReset: () => setRoute((previousRoute) => ({name: 'reset', previousRoute})),
+        cancelReset: () => setRoute((resetRoute) => resetRoute.previousRoute),
     };
     const CoveringView = VIEWS_BY_NAME[route.name];
 

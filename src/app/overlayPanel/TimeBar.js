@@ -18,7 +18,7 @@ export function TimeBar() {
                     iconSize={iconSizes.xs}
                     variant="micro"
                     color="text"
-                    label={t('toast.saveFailed')}
+                    label={t('toasts.saveFailed')}
                 />
             </View>
         );

@@ -32,7 +32,6 @@ export {
     TEAM_SIZE,
     TEAM_SLOT_INDEXES,
 } from './draftState';
-export {findNextEntrySlot} from './entryOrder';
 export {findPickPlacement, listPlayedLanes} from './findPickPlacement';
 export {inferEnemyLanes} from './inferEnemyLanes';
 export {applyLaneFix, findLaneFix} from './laneFix';

@@ -1,109 +1,29 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {pressButtons, pressControl, renderPanel, runAndSettle} from 'test/renderApp';
+import {createPreparation} from 'test/factories';
+import {pressButtons, renderPanel, runAndSettle} from 'test/renderApp';
+import {renderSizedPanel} from 'test/renderSizedPanel';
 
-function expectButton(name) {
-    expect(screen.getByRole('button', {name})).toBeOnTheScreen();
+const NINE_PICKS = {
+    allies: ['miya', 'chou', 'kagura', 'ling'],
+    allyLanes: ['gold', 'exp', 'mid', 'jungle'],
+    enemies: ['layla', 'terizla', 'valir', 'fanny', 'estes'],
+};
+const TEN_PICKS = {
+    ...NINE_PICKS,
+    allies: [...NINE_PICKS.allies, 'franco'],
+    allyLanes: [...NINE_PICKS.allyLanes, 'roam'],
+};
+
+function getButton(name) {
+    return screen.getByRole('button', {name});
 }
 
-describe.each([
-    ['landscape', 351],
-    ['portrait', 162],
-])('in %s', (_, width) => {
-    async function openPanel(options) {
-        const result = await renderPanel(options);
-        fireEvent(screen.getByTestId('overlay-panel'), 'layout', {nativeEvent: {layout: {width}}});
+function getBuildTab() {
+    return screen.getByRole('tab', {name: 'Build'});
+}
 
-        return result;
-    }
-
-    it.each(['Pick', 'Ban'])('suggests three heroes to %s', async (action) => {
-        await openPanel();
-
-        expect(screen.getAllByRole('button', {name: new RegExp(`^${action} \\w+\\. `)})).toHaveLength(3);
-    });
-
-    it('shows favourable evidence instead of a tier reason', async () => {
-        await openPanel({draft: {enemies: ['valir', 'fanny']}});
-
-        expectButton('Pick Khufra. Beats Fanny');
-    });
-
-    it('enters a hero through its initial', async () => {
-        const {store} = await openPanel();
-
-        await pressButtons('Enemy 1, empty', 'V', 'Valir');
-
-        expect(store.getState().draft.enemies[0]).toBe('valir');
-    });
-
-    it('returns to the suggestions on my turn', async () => {
-        await openPanel({draft: {myIndex: 1}});
-
-        await pressButtons('Enemy 1, empty', 'Valir', 'Miya');
-
-        expectButton('Ally 1, Miya, Gold');
-    });
-
-    it('steps the picker back on Undo', async () => {
-        await openPanel({draft: {myIndex: 4}});
-
-        await pressButtons('Enemy 1, empty', 'Valir', 'Undo');
-
-        expect(screen.getByText('Likely for Enemy 1')).toBeOnTheScreen();
-    });
-
-    it('sets a lane on an empty slot', async () => {
-        await openPanel();
-        await pressButtons('Lanes', 'Next ally');
-
-        await pressControl('radio', 'Roam, Open');
-
-        expectButton('Ally 2, empty, Roam');
-    });
-
-    it('moves the marker', async () => {
-        await openPanel({draft: {allies: [null, 'miya'], allyLanes: [null, 'gold']}});
-
-        await pressButtons('Ally 2, Miya, Gold', 'This is my hero');
-
-        expectButton('Miya build');
-    });
-
-    it('clears a slot from its editor', async () => {
-        await openPanel({draft: {enemies: ['estes']}});
-
-        await pressButtons('Enemy 1, Estes', 'Clear slot');
-
-        expectButton('Enemy 1, empty');
-    });
-
-    it('opens the slot editor for a conflict without a fix', async () => {
-        await openPanel({draft: {allies: ['miya', 'layla'], allyLanes: ['gold', 'gold']}});
-
-        await pressButtons('Gold lane conflict');
-
-        expect(screen.getByText('Shares Gold with Miya')).toBeOnTheScreen();
-    });
-
-    it('resets after a confirmation', async () => {
-        await openPanel({draft: {enemies: ['estes']}});
-
-        await pressButtons('Reset', 'Reset');
-
-        expectButton('Enemy 1, empty');
-    });
-
-    it('shows the time left under 15 minutes', async () => {
-        await openPanel({trialAgeHours: 23.8});
-
-        expect(screen.getByText('Overlay: 12 min left')).toBeOnTheScreen();
-    });
-
-    it('shows no time at 15 minutes', async () => {
-        await openPanel({trialAgeHours: 23.75});
-
-        expect(screen.queryByText(/min left/)).toBeNull();
-    });
+describe.each(['landscape', 'portrait'])('in %s', (sizeName) => {
+    const openPanel = (options) => renderSizedPanel(sizeName, options);
 
     it('reopens on the draft view', async () => {
         const {services} = await openPanel();
@@ -111,24 +31,123 @@ describe.each([
 
         await runAndSettle(services.overlay.closePanel);
 
-        expectButton('Enemy 1, empty');
+        expect(getButton('Enemy 1, empty')).toBeOnTheScreen();
+    });
+
+    it('shows the build on a tenth pick from the picker', async () => {
+        await openPanel({draft: NINE_PICKS});
+
+        await pressButtons('Ally 5, empty', 'Franco');
+
+        expect(getBuildTab()).toBeSelected();
+    });
+
+    it('shows the build on a tenth pick from the suggestions', async () => {
+        await openPanel({draft: NINE_PICKS});
+
+        await pressButtons(/^Pick Khufra/);
+
+        expect(getBuildTab()).toBeSelected();
+    });
+
+    it('reopens on the build after the tenth pick', async () => {
+        const {services} = await openPanel({draft: TEN_PICKS});
+        await pressButtons('Draft');
+
+        await runAndSettle(services.overlay.closePanel);
+
+        expect(getBuildTab()).toBeSelected();
+    });
+
+    it('suggests nothing after the tenth pick', async () => {
+        await openPanel({draft: TEN_PICKS});
+
+        await pressButtons('Draft');
+
+        expect(screen.queryByRole('button', {name: /^(Pick|Ban) [A-Z]/})).toBeNull();
+    });
+
+    it('opens the match from the complete draft', async () => {
+        await openPanel({draft: TEN_PICKS});
+
+        await pressButtons('Draft', 'Open match');
+
+        expect(getBuildTab()).toBeSelected();
+    });
+
+    it('opens the next match from the complete draft', async () => {
+        await openPanel({draft: TEN_PICKS});
+
+        await pressButtons('Draft', 'Next match');
+
+        expect(screen.getByText('This clears the draft')).toBeOnTheScreen();
+    });
+
+    it('returns from Reset to the view that opened it', async () => {
+        await openPanel({draft: TEN_PICKS});
+
+        await pressButtons('Next match', 'Back');
+
+        expect(getBuildTab()).toBeSelected();
+    });
+
+    it('opens the build from the strip', async () => {
+        await openPanel({draft: NINE_PICKS});
+
+        await pressButtons('Miya build');
+
+        expect(getBuildTab()).toBeSelected();
+    });
+
+    it('opens the picker for my slot from the empty strip', async () => {
+        await openPanel({draft: {myIndex: 2}});
+
+        await pressButtons('Choose your hero');
+
+        expect(screen.getByText('Likely for My hero')).toBeOnTheScreen();
+    });
+
+    it('names the countered enemies on the strip', async () => {
+        await openPanel({draft: NINE_PICKS});
+
+        expect(screen.getByText('Counters Estes')).toBeOnTheScreen();
+    });
+
+    it('notes a Preparation on the strip', async () => {
+        await openPanel({draft: NINE_PICKS, preparations: [createPreparation({heroId: 'miya', lane: 'gold'})]});
+
+        expect(screen.getByText('Your preparation')).toBeOnTheScreen();
+    });
+
+    it('clears a slot on a long press', async () => {
+        await openPanel({draft: {enemies: ['estes']}});
+
+        await runAndSettle(() => fireEvent(getButton('Enemy 1, Estes'), 'longPress'));
+
+        expect(getButton('Enemy 1, empty')).toBeOnTheScreen();
+    });
+
+    it('removes an entered ban', async () => {
+        await openPanel({draft: {bans: ['fanny']}});
+
+        await pressButtons(/^(1 ban|Bans)$/, 'Remove ban: Fanny');
+
+        expect(getButton('Ban 1, empty')).toBeOnTheScreen();
     });
 });
 
-it('ends the bans at any count when a team is chosen', async () => {
-    const {store} = await renderPanel();
-    await pressButtons('0 bans', 'Fanny', 'Ling');
+it('opens on the draft view after a Reset in the app', async () => {
+    const {store} = await renderPanel({draft: TEN_PICKS});
 
-    await pressControl('tab', 'Enemy');
-    await pressButtons('Estes');
+    await runAndSettle(() => store.actions.resetDraft());
 
-    expect(store.getState().draft.enemies[0]).toBe('estes');
+    expect(getButton('Enter bans')).toBeOnTheScreen();
 });
 
-it('removes a ban from the bans view', async () => {
-    await renderPanel({draft: {bans: ['fanny']}});
+it('stays in the picker when its Undo removes the tenth pick', async () => {
+    await renderPanel({draft: NINE_PICKS});
 
-    await pressButtons('1 ban', 'Remove ban: Fanny');
+    await pressButtons(/^Pick Khufra/, 'Draft', '0 bans', 'Undo');
 
-    expectButton('Ban 1, empty');
+    expect(screen.getByText('Likely for Ally 5')).toBeOnTheScreen();
 });

@@ -1,19 +1,19 @@
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Glow} from 'app/components';
 import {useLocalization} from 'app/i18n';
 import {layout, SLOT_GROUP_COLORS, spacing} from 'app/theme';
 import {TEAM_SLOT_INDEXES} from 'core/draft';
-import {BanColumn} from './BanColumn';
-import {LandscapeBuildStrip} from './LandscapeBuildStrip';
-import {PanelBuildButton} from './PanelBuildButton';
-import {PanelConflictBanner} from './PanelConflictBanner';
-import {PanelRail} from './PanelRail';
+import {BuildStrip} from '../buildStrip/BuildStrip';
+import {SuggestionArea} from '../suggestions/SuggestionArea';
+import {usePanelLayout} from '../usePanelLayout';
+import {VerticalLabel} from '../VerticalLabel';
+import {PanelRail, RAIL_WIDTH} from './PanelRail';
 import {PanelSlot} from './PanelSlot';
-import {PickColumn} from './PickColumn';
-import {VerticalLabel} from './VerticalLabel';
 
+/** The team rows take the height that the build strip and the suggestions leave, so the view never scrolls. */
 export function LandscapeDraftView({router}) {
     const {t} = useLocalization();
+    const contentWidth = usePanelLayout().width - RAIL_WIDTH;
 
     function renderTeamRow(slotGroup) {
         return (
@@ -30,22 +30,14 @@ export function LandscapeDraftView({router}) {
         <View style={styles.view}>
             <Glow slotGroup="allies" style={styles.allyGlow} />
             <Glow slotGroup="enemies" style={styles.enemyGlow} />
-            <ScrollView style={layout.fill}>
+            <View style={layout.fill}>
                 <View style={styles.teams}>
                     {renderTeamRow('allies')}
                     {renderTeamRow('enemies')}
                 </View>
-                <PanelBuildButton router={router} renderBuild={(build) => <LandscapeBuildStrip build={build} />} />
-                <View style={styles.suggestions}>
-                    <View style={layout.fill}>
-                        <PickColumn />
-                    </View>
-                    <View style={layout.fill}>
-                        <BanColumn />
-                    </View>
-                    <PanelConflictBanner router={router} style={styles.banner} />
-                </View>
-            </ScrollView>
+                <BuildStrip router={router} width={contentWidth} />
+                <SuggestionArea router={router} width={contentWidth} />
+            </View>
             <PanelRail router={router} />
         </View>
     );
@@ -54,10 +46,7 @@ export function LandscapeDraftView({router}) {
 const styles = StyleSheet.create({
     view: {flex: 1, flexDirection: 'row'},
     allyGlow: {left: -200, top: -50, width: 420, height: 150},
-    enemyGlow: {right: -160, top: 20, width: 420, height: 140},
-    teams: {gap: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.xs, paddingRight: spacing.xs},
-    teamRow: {flexDirection: 'row', gap: spacing.xs},
-    suggestions: {flexDirection: 'row'},
-    // Covers the columns' header row, so nothing moves when a conflict appears.
-    banner: {position: 'absolute', top: 0, left: 0, right: 0, flexWrap: 'nowrap', minHeight: 30},
+    enemyGlow: {right: -160, top: 20, width: 420, height: 120},
+    teams: {flex: 1, gap: spacing.xxs, paddingTop: spacing.xs, paddingBottom: spacing.xxs, paddingRight: spacing.xs},
+    teamRow: {flex: 1, flexDirection: 'row', gap: spacing.xxs},
 });

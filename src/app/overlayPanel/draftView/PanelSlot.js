@@ -6,11 +6,13 @@ import {useSlot} from 'app/hooks/useSlot';
 import {useLocalization} from 'app/i18n';
 import {useActions} from 'app/store';
 import {colors, iconSizes, LANE_ICONS, layout, radius, spacing} from 'app/theme';
+import {usePanelLayout} from '../usePanelLayout';
 
 /** A tap opens the picker, or the editor of a filled slot. A long press opens the editor, or clears a filled slot. */
 export function PanelSlot({slot, router, style}) {
     const {t} = useLocalization();
     const {clearSlot} = useActions();
+    const {isSmall} = usePanelLayout();
     const {hero, isMine, accessibilityLabel} = useSlot(slot);
     const {lane, hasConflict} = useAllyLane(slot.slotIndex);
     const hasLane = slot.slotGroup === 'allies' && lane !== null;
@@ -20,8 +22,14 @@ export function PanelSlot({slot, router, style}) {
             aria-label={hasLane ? `${accessibilityLabel}, ${t(`lanes.${lane}`)}` : accessibilityLabel}
             onPress={() => (hero ? router.showSlotEditor(slot) : router.showPicker(slot))}
             onLongPress={() => (hero ? clearSlot(slot) : router.showSlotEditor(slot))}
-            style={[styles.slot, style]}>
-            <TeamSlotContent hero={hero} slotGroup={slot.slotGroup} isMine={isMine} isCompact />
+            style={style}>
+            <TeamSlotContent
+                hero={hero}
+                slotGroup={slot.slotGroup}
+                isMine={isMine}
+                nameVariant={isSmall ? 'micro' : 'caption'}
+                isCompact
+            />
             {isMine && (
                 <Text variant="micro" color="onAccent" style={styles.marker}>
                     {t('slot.marker')}
@@ -37,7 +45,6 @@ export function PanelSlot({slot, router, style}) {
 }
 
 const styles = StyleSheet.create({
-    slot: {height: 54},
     marker: {
         position: 'absolute',
         top: 0,
@@ -52,8 +59,8 @@ const styles = StyleSheet.create({
         position: 'absolute',
         top: 1,
         right: 1,
-        width: 16,
-        height: 16,
+        width: iconSizes.md,
+        height: iconSizes.md,
         borderRadius: radius.chip,
         backgroundColor: colors.background,
     },

@@ -1,20 +1,15 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {Glow, IconButton, Logo, ResetButton, UndoButton} from 'app/components';
-import {useLocalization} from 'app/i18n';
-import {useActions} from 'app/store';
-import {colors, layout, sizes} from 'app/theme';
-import {BanColumn} from './BanColumn';
-import {ExpiryWarning} from './ExpiryWarning';
-import {PanelBuildButton} from './PanelBuildButton';
-import {PanelConflictBanner} from './PanelConflictBanner';
-import {PickColumn} from './PickColumn';
-import {PortraitBans} from './PortraitBans';
-import {PortraitBuildStrip} from './PortraitBuildStrip';
+import {Glow, Logo, ResetButton, UndoButton} from 'app/components';
+import {colors, iconSizes, layout, sizes} from 'app/theme';
+import {PortraitBans} from '../bans/PortraitBans';
+import {BuildStrip} from '../buildStrip/BuildStrip';
+import {ClosePanelButton} from '../ClosePanelButton';
+import {SuggestionArea} from '../suggestions/SuggestionArea';
+import {usePanelLayout} from '../usePanelLayout';
 import {PortraitTeam} from './PortraitTeam';
 
 export function PortraitDraftView({router}) {
-    const {t} = useLocalization();
-    const {closePanel} = useActions();
+    const {width} = usePanelLayout();
 
     return (
         <>
@@ -22,26 +17,18 @@ export function PortraitDraftView({router}) {
             <Glow slotGroup="enemies" style={[styles.glow, styles.enemyGlow]} />
             <View style={[layout.spreadRow, styles.toolbar]}>
                 <View style={[layout.fill, layout.center]}>
-                    <Logo width={19} />
+                    <Logo width={iconSizes.lg} />
                 </View>
                 <UndoButton size={sizes.panelTouchTarget} />
                 <ResetButton size={sizes.panelTouchTarget} onPress={router.showReset} />
-                <IconButton
-                    icon="chevron-double-right"
-                    label={t('panel.close')}
-                    size={sizes.panelTouchTarget}
-                    onPress={closePanel}
-                />
+                <ClosePanelButton />
             </View>
-            <ExpiryWarning />
             <ScrollView>
                 <PortraitTeam slotGroup="allies" router={router} />
-                <PanelConflictBanner router={router} />
                 <PortraitTeam slotGroup="enemies" router={router} />
                 <PortraitBans router={router} />
-                <PanelBuildButton router={router} renderBuild={(build) => <PortraitBuildStrip build={build} />} />
-                <PickColumn />
-                <BanColumn />
+                <BuildStrip router={router} width={width} />
+                <SuggestionArea router={router} width={width} />
             </ScrollView>
         </>
     );

@@ -42,6 +42,6 @@ export function PortraitTeam({slotGroup, router}) {
 }
 
 const styles = StyleSheet.create({
-    grid: {gap: spacing.xs, padding: spacing.xs},
-    cell: {flexGrow: 1, width: '30%'},
+    grid: {gap: spacing.xxs, padding: spacing.xs},
+    cell: {flexGrow: 1, width: '30%', height: 54},
 });

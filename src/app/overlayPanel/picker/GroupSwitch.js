@@ -5,12 +5,12 @@ import {useLocalization} from 'app/i18n';
 import {useDraft} from 'app/store';
 import {colors, layout, sizes} from 'app/theme';
 import {findEmptySlot, SLOT_GROUPS} from 'core/draft';
-import {useIsLandscape} from '../orientation';
+import {usePanelLayout} from '../usePanelLayout';
 
 export function GroupSwitch({selectedGroup, onSelectGroup, style}) {
     const {t} = useLocalization();
     const draft = useDraft();
-    const isLandscape = useIsLandscape();
+    const {isSmall} = usePanelLayout();
 
     return (
         <View role="tablist" style={[styles.tabs, style]}>
@@ -27,7 +27,7 @@ export function GroupSwitch({selectedGroup, onSelectGroup, style}) {
                         onPress={() => onSelectGroup(slotGroup)}
                         style={[
                             layout.center,
-                            isLandscape && layout.tightRow,
+                            !isSmall && layout.tightRow,
                             styles.tab,
                             isSelected && styles[slotGroup],
                         ]}>
@@ -44,7 +44,7 @@ export function GroupSwitch({selectedGroup, onSelectGroup, style}) {
 
 const styles = StyleSheet.create({
     tabs: {flexDirection: 'row', backgroundColor: colors.surface},
-    tab: {flex: 1, height: sizes.panelTouchTarget, borderBottomWidth: 2, borderBottomColor: 'transparent'},
+    tab: {flexGrow: 1, height: sizes.panelTouchTarget, borderBottomWidth: 2, borderBottomColor: 'transparent'},
     bans: {borderBottomColor: colors.secondary, backgroundColor: colors.divider},
     allies: {borderBottomColor: colors.ally, backgroundColor: colors.allyPlate},
     enemies: {borderBottomColor: colors.enemy, backgroundColor: colors.enemyPlate},

@@ -1,33 +1,40 @@
-import {FlatList} from 'react-native';
-import {useDraftContext} from 'app/store';
-import {indexSlotGroupsByHeroId} from 'core/draft';
+import {FlatList, StyleSheet} from 'react-native';
+import {useCatalog} from 'app/store';
+import {spacing} from 'app/theme';
 import {LIKELY_TILE_COUNT, listHeroesForKey} from 'core/search';
-import {useIsLandscape} from '../orientation';
+import {usePanelLayout} from '../usePanelLayout';
 import {PickerTile} from './PickerTile';
 
-/** Every hero of a keypad key, with the used ones greyed out. */
-export function KeyTiles({selectedKey, onSelectHero, gridStyle}) {
-    const {catalog, draft} = useDraftContext();
-    const columnCount = useIsLandscape() ? 6 : 3;
-    const heroes = listHeroesForKey({catalog, key: selectedKey});
-    const usedHeroes = indexSlotGroupsByHeroId(draft);
+/** Every hero of a keypad key. In landscape the list scrolls only if a later pack gives a key more than 18. */
+export function KeyTiles({selectedKey, myHeroes, onSelectHero}) {
+    const {isLandscape} = usePanelLayout();
+    const catalog = useCatalog();
+    const columnCount = isLandscape ? 6 : 3;
 
     return (
         <FlatList
             key={`${selectedKey}/${columnCount}`}
-            data={heroes}
+            data={listHeroesForKey({catalog, key: selectedKey})}
             numColumns={columnCount}
             renderItem={({item: hero}) => (
                 <PickerTile
-                    hero={hero}
-                    tileCount={heroes.length}
-                    usedGroup={usedHeroes.get(hero.id)}
-                    onSelect={onSelectHero}
+                    heroId={hero.id}
+                    isMyHero={myHeroes?.has(hero.id)}
+                    onSelectHero={onSelectHero}
+                    style={isLandscape ? styles.landscapeTile : styles.portraitTile}
                 />
             )}
             initialNumToRender={LIKELY_TILE_COUNT / columnCount}
-            windowSize={3}
-            contentContainerStyle={gridStyle}
+            columnWrapperStyle={isLandscape ? styles.landscapeRow : styles.portraitRow}
+            contentContainerStyle={styles.grid}
         />
     );
 }
+
+const styles = StyleSheet.create({
+    grid: {paddingHorizontal: spacing.xs},
+    landscapeRow: {aspectRatio: 8.2},
+    portraitRow: {height: 56},
+    landscapeTile: {width: '16.6%'},
+    portraitTile: {width: '33.3%'},
+});

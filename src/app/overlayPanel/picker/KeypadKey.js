@@ -1,12 +1,11 @@
-import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {Text, Touchable} from 'app/components';
 import {colors, layout, radius, sizes} from 'app/theme';
-import {useIsLandscape} from '../orientation';
+import {usePanelLayout} from '../usePanelLayout';
 
 /** A tap on the selected key clears the selection. */
-export const KeypadKey = memo(function KeypadKey({initials, isSelected, onSelectKey}) {
-    const isLandscape = useIsLandscape();
+export function KeypadKey({initials, isSelected, onSelectKey}) {
+    const {isLandscape, isSmall} = usePanelLayout();
 
     return (
         <Touchable
@@ -16,6 +15,7 @@ export const KeypadKey = memo(function KeypadKey({initials, isSelected, onSelect
                 layout.center,
                 styles.key,
                 isLandscape ? styles.landscape : styles.portrait,
+                isLandscape && isSmall && styles.small,
                 isSelected && styles.selected,
             ]}>
             <Text variant="name" color={isSelected ? 'onAccent' : 'text'}>
@@ -23,7 +23,7 @@ export const KeypadKey = memo(function KeypadKey({initials, isSelected, onSelect
             </Text>
         </Touchable>
     );
-});
+}
 
 const styles = StyleSheet.create({
     // The border is the gap between keys, so the whole keypad accepts taps.
@@ -36,5 +36,6 @@ const styles = StyleSheet.create({
     },
     landscape: {width: '12.4%'},
     portrait: {width: '24.8%'},
+    small: {height: 35},
     selected: {backgroundColor: colors.accent},
 });

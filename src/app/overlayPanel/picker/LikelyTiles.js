@@ -1,18 +1,33 @@
-import {ScrollView} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {useDraftContext} from 'app/store';
-import {layout} from 'app/theme';
-import {LIKELY_TILE_COUNT, rankLikelyHeroes} from 'core/search';
+import {layout, spacing} from 'app/theme';
+import {listTileHeroes} from 'core/entry';
+import {usePanelLayout} from '../usePanelLayout';
 import {PickerTile} from './PickerTile';
 
-export function LikelyTiles({slot, onSelectHero, gridStyle}) {
+export function LikelyTiles({slot, myHeroes, onSelectHero}) {
+    const {isLandscape} = usePanelLayout();
     const draftContext = useDraftContext();
-    const heroes = rankLikelyHeroes({...draftContext, ...slot}).slice(0, LIKELY_TILE_COUNT);
 
-    return (
-        <ScrollView contentContainerStyle={[layout.wrap, gridStyle]}>
-            {heroes.map((hero) => (
-                <PickerTile key={hero.id} hero={hero} tileCount={heroes.length} onSelect={onSelectHero} />
-            ))}
-        </ScrollView>
+    const tiles = listTileHeroes({...draftContext, slot, myHeroes}).map((hero) => (
+        <PickerTile
+            key={hero.id}
+            heroId={hero.id}
+            isMyHero={myHeroes?.has(hero.id)}
+            onSelectHero={onSelectHero}
+            style={isLandscape ? styles.landscapeTile : styles.portraitTile}
+        />
+    ));
+
+    return isLandscape ? (
+        <View style={[layout.fill, layout.wrap, styles.grid]}>{tiles}</View>
+    ) : (
+        <ScrollView contentContainerStyle={[layout.wrap, styles.grid]}>{tiles}</ScrollView>
     );
 }
+
+const styles = StyleSheet.create({
+    grid: {paddingHorizontal: spacing.xs},
+    landscapeTile: {width: '16.6%', height: '33.3%'},
+    portraitTile: {width: '33.3%', height: 56},
+});

@@ -1,52 +1,48 @@
 import {StyleSheet, View} from 'react-native';
 import {IconLabel, Text} from 'app/components';
+import {useSlot} from 'app/hooks/useSlot';
 import {useLocalization} from 'app/i18n';
-import {useDraft} from 'app/store';
-import {layout, spacing} from 'app/theme';
-import {useIsLandscape} from '../orientation';
+import {iconSizes, layout, spacing} from 'app/theme';
+import {usePanelLayout} from '../usePanelLayout';
 
-/** Names the slot being filled. In landscape it also confirms the last entry or explains the selected key. */
-export function PickerCaption({slot, selectedKey, lastFilledSlot}) {
+/** Names the slot being filled, and reports the latest change or explains the selected key. */
+export function PickerCaption({slot, selectedKey, lastChange}) {
     const {t, getSlotName, getHeroName} = useLocalization();
-    const draft = useDraft();
-    const isLandscape = useIsLandscape();
+    const {isLandscape, isSmall} = usePanelLayout();
+    const {slotName} = useSlot(slot);
     const initials = selectedKey?.split('').join('/');
-    const lastHeroId = lastFilledSlot && draft[lastFilledSlot.slotGroup][lastFilledSlot.slotIndex];
 
-    function renderNote() {
-        if (selectedKey) {
-            return (
-                <Text variant="caption" color="muted" numberOfLines={1} style={layout.shrink}>
-                    {t('panel.keyHint', {initials})}
-                </Text>
-            );
-        }
-
+    function renderChange({type, slot: changedSlot, heroId}) {
         return (
-            lastHeroId && (
-                <IconLabel
-                    icon="check-bold"
-                    color="positive"
-                    label={t('panel.added', {
-                        hero: getHeroName(lastHeroId),
-                        slot: getSlotName(lastFilledSlot).toLowerCase(),
-                    })}
-                />
-            )
+            <IconLabel
+                icon={type === 'added' ? 'check-bold' : 'undo-variant'}
+                iconSize={iconSizes.xs}
+                variant={isSmall ? 'micro' : 'caption'}
+                color={type === 'added' ? 'positive' : 'accent'}
+                label={t(`panel.changes.${type}`, {
+                    hero: heroId && getHeroName(heroId),
+                    slot: getSlotName(changedSlot).toLowerCase(),
+                })}
+            />
         );
     }
 
     return (
-        <View aria-live="polite" style={[layout.spreadRow, styles.caption, !isLandscape && styles.portrait]}>
-            <Text variant="overline" style={!isLandscape && layout.shrink}>
-                {t(selectedKey ? 'panel.startsWith' : 'panel.likelyFor', {slot: getSlotName(slot), initials})}
+        <View aria-live="polite" style={isLandscape ? [layout.spreadRow, styles.landscape] : styles.portrait}>
+            <Text variant="overline">
+                {t(selectedKey ? 'panel.startsWith' : 'panel.likelyFor', {slot: slotName, initials})}
             </Text>
-            {isLandscape && renderNote()}
+            {selectedKey && isLandscape && (
+                <Text variant="micro" color="muted">
+                    {t('panel.keyHint')}
+                </Text>
+            )}
+            {!selectedKey && lastChange && renderChange(lastChange)}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    caption: {gap: spacing.sm, minHeight: 18, paddingHorizontal: spacing.sm},
-    portrait: {minHeight: 32},
+    landscape: {height: 18, paddingHorizontal: spacing.sm},
+    portrait: {justifyContent: 'center', height: 48, paddingHorizontal: spacing.sm},
 });

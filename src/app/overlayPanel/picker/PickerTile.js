@@ -1,28 +1,45 @@
-import {StyleSheet} from 'react-native';
-import {HeroCell} from 'app/components/hero';
-import {gameIconSizes, spacing} from 'app/theme';
-import {useIsLandscape} from '../orientation';
-import {CompactTile} from './CompactTile';
+import {StyleSheet, View} from 'react-native';
+import {Icon, Touchable} from 'app/components';
+import {useLocalization} from 'app/i18n';
+import {useAppState} from 'app/store';
+import {addAlpha, colors, iconSizes, layout, radius, SLOT_GROUP_ICONS, spacing, typography} from 'app/theme';
+import {SLOT_GROUPS} from 'core/draft';
+import {HeroTile} from '../HeroTile';
 
-const MAX_LARGE_TILE_COUNT = 12;
+const TILE_PADDING = spacing.xxs / 2;
 
-/** One of `tileCount` tiles: a sixth of the row in landscape, and a third in portrait. */
-export function PickerTile({tileCount, ...tileProps}) {
-    const isLandscape = useIsLandscape();
+/** A hero that is already picked or banned is greyed out, marked with its group and disabled. */
+export function PickerTile({heroId, isMyHero, onSelectHero, style}) {
+    const {t, getHeroName} = useLocalization();
+    const slotGroup = useAppState(({draft}) => SLOT_GROUPS.find((group) => draft[group].includes(heroId)));
+    const heroName = getHeroName(heroId);
 
-    if (!isLandscape) {
-        return <HeroCell iconSize={gameIconSizes.row} style={styles.portrait} {...tileProps} />;
-    }
-
-    return tileCount > MAX_LARGE_TILE_COUNT ? (
-        <CompactTile style={styles.landscape} {...tileProps} />
-    ) : (
-        <HeroCell iconSize={gameIconSizes.card} style={[styles.landscape, styles.large]} {...tileProps} />
+    return (
+        <Touchable
+            aria-label={slotGroup ? `${heroName}, ${t(`slot.usedAs.${slotGroup}`)}` : heroName}
+            disabled={slotGroup !== undefined}
+            onPress={() => onSelectHero(heroId)}
+            style={[styles.tile, style]}>
+            <HeroTile heroId={heroId} isMyHero={isMyHero} />
+            {slotGroup && (
+                <View style={[layout.center, styles.iconCover]}>
+                    <Icon name={SLOT_GROUP_ICONS[slotGroup]} size={iconSizes.md} color="text" />
+                </View>
+            )}
+        </Touchable>
     );
 }
 
 const styles = StyleSheet.create({
-    landscape: {width: '16.6%', paddingHorizontal: spacing.xxs},
-    large: {height: 70},
-    portrait: {width: '33.3%', height: 64},
+    tile: {padding: TILE_PADDING},
+    iconCover: {
+        position: 'absolute',
+        top: TILE_PADDING,
+        left: TILE_PADDING,
+        right: TILE_PADDING,
+        bottom: TILE_PADDING + typography.caption.lineHeight,
+        borderTopLeftRadius: radius.slot,
+        borderTopRightRadius: radius.slot,
+        backgroundColor: addAlpha(colors.divider, 0.8),
+    },
 });

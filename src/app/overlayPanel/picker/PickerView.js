@@ -1,52 +1,41 @@
-import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {RetainedView, UndoButton} from 'app/components';
-import {useLocalization} from 'app/i18n';
-import {layout, sizes, spacing} from 'app/theme';
-import {useIsLandscape} from '../orientation';
+import {UndoButton} from 'app/components';
+import {useAppState} from 'app/store';
+import {layout, sizes} from 'app/theme';
+import {canUndoEntry} from 'core/entry';
 import {PanelHeader} from '../PanelHeader';
+import {usePanelLayout} from '../usePanelLayout';
+import {FirstPickButton} from './FirstPickButton';
+import {FirstPickQuestion} from './FirstPickQuestion';
 import {GroupSwitch} from './GroupSwitch';
-import {Keypad} from './Keypad';
-import {KeyTiles} from './KeyTiles';
-import {LikelyTiles} from './LikelyTiles';
-import {PickerCaption} from './PickerCaption';
+import {HeroChooser} from './HeroChooser';
 import {useHeroEntry} from './useHeroEntry';
 
-/** The keyboard-free picker: the likeliest heroes in one tap, and any other through its initial in two. */
+/** Enters heroes one after another, starting at `slot`. */
 export function PickerView({router, slot: initialSlot}) {
-    const {t} = useLocalization();
-    const isLandscape = useIsLandscape();
-    const {slot, lastFilledSlot, enterHero, undoEntry, selectGroup} = useHeroEntry(initialSlot, router.showDraft);
-    const [selectedKey, setSelectedKey] = useState(null);
-    const gridStyle = isLandscape && styles.landscapeGrid;
+    const {isLandscape} = usePanelLayout();
+    const entry = useHeroEntry(initialSlot, router.showDraft);
+    const canUndo = useAppState((state) => canUndoEntry(state.draftHistory));
     const groupSwitch = (
-        <GroupSwitch selectedGroup={slot.slotGroup} onSelectGroup={selectGroup} style={isLandscape && layout.fill} />
+        <GroupSwitch
+            selectedGroup={entry.slot.slotGroup}
+            onSelectGroup={entry.selectGroup}
+            style={isLandscape && layout.fill}
+        />
     );
-
-    function selectHero(heroId) {
-        setSelectedKey(null);
-        enterHero(heroId);
-    }
 
     return (
         <>
-            <PanelHeader title={!isLandscape && t('panel.addHero')} onBack={router.showDraft}>
+            <PanelHeader onBack={router.showDraft}>
                 {isLandscape && groupSwitch}
-                <UndoButton size={sizes.panelTouchTarget} onPress={undoEntry} />
+                <FirstPickButton onAsk={entry.askFirstPick} onState={entry.stateFirstPick} />
+                <UndoButton size={sizes.panelTouchTarget} disabled={!canUndo} onPress={entry.undoEntry} />
             </PanelHeader>
             {!isLandscape && groupSwitch}
-            <PickerCaption slot={slot} selectedKey={selectedKey} lastFilledSlot={lastFilledSlot} />
-            <View style={layout.fill}>
-                <RetainedView isHidden={selectedKey !== null}>
-                    <LikelyTiles slot={slot} onSelectHero={selectHero} gridStyle={gridStyle} />
-                </RetainedView>
-                {selectedKey && <KeyTiles selectedKey={selectedKey} onSelectHero={selectHero} gridStyle={gridStyle} />}
-            </View>
-            <Keypad selectedKey={selectedKey} onSelectKey={setSelectedKey} />
+            {entry.asksFirstPick ? (
+                <FirstPickQuestion onAnswer={entry.stateFirstPick} />
+            ) : (
+                <HeroChooser slot={entry.slot} lastChange={entry.lastChange} onSelectHero={entry.enterHero} />
+            )}
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    landscapeGrid: {paddingHorizontal: spacing.xs},
-});

@@ -1,37 +1,45 @@
 import {useState} from 'react';
 import {useActions, useDraft} from 'app/store';
-import {findEmptySlot, findNextEntrySlot} from 'core/draft';
+import {findUndoneChange, getStepAfterFirstPick, getStepAfterGroup, getStepAfterHero} from 'core/entry';
 
-/** Tracks the slot that the picker fills, which advances with each hero and steps back with Undo. */
+/**
+ * Applies the steps of core/entry to the picker's state: the `slot` to fill, the `lastChange` to report, and whether
+ * it `asksFirstPick`. Calls `onFinish` for a step that returns to the suggestions.
+ */
 export function useHeroEntry(initialSlot, onFinish) {
-    const {setHero, undoDraftChange} = useActions();
+    const {setHero, setFirstPickGroup, endBans, undoDraftChange} = useActions();
     const draft = useDraft();
-    const [slot, setSlot] = useState(initialSlot);
-    const [filledSlots, setFilledSlots] = useState([]);
+    const [entry, setEntry] = useState({slot: initialSlot});
+    const {slot} = entry;
 
-    function enterHero(heroId) {
-        const isReplacement = draft[slot.slotGroup][slot.slotIndex] !== null;
-        const updatedDraft = setHero({...slot, heroId});
-        const nextSlot = isReplacement ? null : findNextEntrySlot(updatedDraft, slot);
-        if (nextSlot === null) {
+    function applyStep(step, lastChange) {
+        if (step.endsBans) {
+            endBans();
+        }
+        if (step.slot === null) {
             onFinish();
         } else {
-            setFilledSlots([...filledSlots, slot]);
-            setSlot(nextSlot);
+            setEntry({slot: step.slot, asksFirstPick: step.asksFirstPick, lastChange});
         }
     }
 
+    function enterHero(heroId) {
+        const step = getStepAfterHero({previousDraft: draft, draft: setHero({...slot, heroId}), slot});
+        applyStep(step, {type: 'added', slot, heroId});
+    }
+
     function undoEntry() {
-        const restoredDraft = undoDraftChange();
-        setSlot(filledSlots.at(-1) ?? findEmptySlot(restoredDraft, slot.slotGroup) ?? slot);
-        setFilledSlots(filledSlots.slice(0, -1));
+        const lastChange = findUndoneChange({previousDraft: draft, draft: undoDraftChange(), slot});
+        setEntry({slot: lastChange.slot, lastChange});
     }
 
     return {
-        slot,
-        lastFilledSlot: filledSlots.at(-1),
+        ...entry,
         enterHero,
         undoEntry,
-        selectGroup: (slotGroup) => setSlot(findEmptySlot(draft, slotGroup) ?? slot),
+        selectGroup: (slotGroup) => applyStep(getStepAfterGroup({draft, slot, slotGroup})),
+        askFirstPick: () => setEntry({slot, asksFirstPick: true}),
+        stateFirstPick: (firstPickGroup) =>
+            applyStep(getStepAfterFirstPick({draft: setFirstPickGroup({firstPickGroup}), slot})),
     };
 }

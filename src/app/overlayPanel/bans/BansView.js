@@ -2,9 +2,9 @@ import {ScrollView, StyleSheet} from 'react-native';
 import {Text, UndoButton} from 'app/components';
 import {SlotCount} from 'app/components/draft';
 import {useLocalization} from 'app/i18n';
-import {colors, gameIconSizes, sizes, spacing} from 'app/theme';
+import {colors, sizes, spacing} from 'app/theme';
+import {PanelHeader} from '../PanelHeader';
 import {BanGrid} from './BanGrid';
-import {PanelHeader} from './PanelHeader';
 
 export function BansView({router}) {
     const {t} = useLocalization();
@@ -21,7 +21,7 @@ export function BansView({router}) {
                 <UndoButton size={sizes.panelTouchTarget} />
             </PanelHeader>
             <ScrollView contentContainerStyle={styles.content}>
-                <BanGrid columnCount={5} iconSize={gameIconSizes.large} onOpenPicker={router.showPicker} />
+                <BanGrid onOpenPicker={router.showPicker} />
             </ScrollView>
             <Text variant="caption" color="secondary" style={styles.hint}>
                 {t('panel.bansHint')}
@@ -31,6 +31,6 @@ export function BansView({router}) {
 }
 
 const styles = StyleSheet.create({
-    content: {flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.sm},
+    content: {flexGrow: 1, justifyContent: 'center'},
     hint: {padding: spacing.md, textAlign: 'center', backgroundColor: colors.surface},
 });

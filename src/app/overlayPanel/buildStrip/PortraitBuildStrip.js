@@ -2,21 +2,19 @@ import {StyleSheet, View} from 'react-native';
 import {GameIcon, Icon, Text} from 'app/components';
 import {BuildItemIcon, PreparedNote} from 'app/components/build';
 import {useLocalization} from 'app/i18n';
-import {colors, iconSizes, layout, spacing} from 'app/theme';
+import {colors, gameIconSizes, iconSizes, layout, spacing} from 'app/theme';
 import {CounteredEnemies} from './CounteredEnemies';
 
-const ICON_SIZE = 31;
-
-export function PortraitBuildStrip({build}) {
+export function PortraitBuildStrip({build, width}) {
     const {getName} = useLocalization();
 
     function renderRow(kind, iconKey, items) {
         return (
             <View style={[layout.spreadRow, styles.row]}>
-                <GameIcon kind={kind} iconKey={iconKey} size={ICON_SIZE} />
+                <GameIcon kind={kind} iconKey={iconKey} size={gameIconSizes.small} />
                 <View style={styles.divider} />
-                {items.map((item, index) => (
-                    <BuildItemIcon key={index} item={item} size={ICON_SIZE} />
+                {items.map((item) => (
+                    <BuildItemIcon key={item.itemId} item={item} size={gameIconSizes.small} />
                 ))}
             </View>
         );
@@ -28,21 +26,21 @@ export function PortraitBuildStrip({build}) {
             {renderRow('spell', build.spellId, build.items.slice(3))}
             <View style={layout.spreadRow}>
                 <View style={layout.fill}>
-                    <View style={[layout.tightRow, layout.wrap]}>
+                    <View style={[layout.wrap, styles.spell]}>
                         <Text variant="label">{getName('spell', build.spellId)}</Text>
                         {build.isPrepared && <PreparedNote />}
                     </View>
-                    <CounteredEnemies build={build} />
+                    <CounteredEnemies build={build} width={width - spacing.sm - iconSizes.md} />
                 </View>
-                <Icon name="chevron-right" size={iconSizes.md} style={styles.arrow} />
+                <Icon name="chevron-right" size={iconSizes.md} />
             </View>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    strip: {gap: spacing.xs, padding: spacing.sm},
-    row: {gap: spacing.xxs},
-    arrow: {marginRight: -spacing.sm},
+    strip: {gap: spacing.xs, paddingVertical: spacing.sm, paddingLeft: spacing.sm},
+    row: {gap: spacing.xxs, paddingRight: spacing.sm},
+    spell: {alignItems: 'center', columnGap: spacing.xs},
     divider: {alignSelf: 'stretch', width: 1, marginVertical: -spacing.xxs, backgroundColor: colors.outline},
 });

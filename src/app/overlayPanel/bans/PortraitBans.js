@@ -4,7 +4,7 @@ import {Icon, IconLabel, Touchable} from 'app/components';
 import {SlotCount} from 'app/components/draft';
 import {useLocalization} from 'app/i18n';
 import {gameIconSizes, layout, sizes, spacing} from 'app/theme';
-import {BanGrid} from '../BanGrid';
+import {BanGrid} from './BanGrid';
 
 export function PortraitBans({router}) {
     const {t} = useLocalization();

@@ -1,5 +1,0 @@
-import {usePanelLayout} from './usePanelLayout';
-
-export function useIsLandscape() {
-    return usePanelLayout().isLandscape;
-}

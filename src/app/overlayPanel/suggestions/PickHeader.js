@@ -1,0 +1,34 @@
+import {StyleSheet, View} from 'react-native';
+import {layout, spacing} from 'app/theme';
+import {usePanelLayout} from '../usePanelLayout';
+import {KindLabel} from './KindLabel';
+import {LANE_FILTER_WIDTH, LaneFilterButton} from './LaneFilterButton';
+import {TeamNotice} from './TeamNotice';
+
+/** The lane filter and the team notice, which is beside it in landscape and above it in portrait. */
+export function PickHeader({offeredLanes, router, width, onOpenFilter}) {
+    const {isLandscape} = usePanelLayout();
+    const innerWidth = width - 2 * spacing.xs;
+    const noticeWidth = isLandscape ? innerWidth - LANE_FILTER_WIDTH - spacing.xs : innerWidth;
+    const notice = <TeamNotice offeredLanes={offeredLanes} router={router} width={noticeWidth} />;
+
+    return isLandscape ? (
+        <View style={[layout.tightRow, styles.header]}>
+            <LaneFilterButton onPress={onOpenFilter} />
+            <View style={layout.fill}>{notice}</View>
+        </View>
+    ) : (
+        <View style={[styles.header, styles.portrait]}>
+            {notice}
+            <View style={layout.spreadRow}>
+                <KindLabel kind="pick" />
+                <LaneFilterButton onPress={onOpenFilter} />
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    header: {flex: 1, paddingHorizontal: spacing.xs},
+    portrait: {gap: spacing.xs, paddingTop: spacing.xs},
+});

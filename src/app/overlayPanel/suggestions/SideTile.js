@@ -1,0 +1,26 @@
+import {StyleSheet, View} from 'react-native';
+import {Touchable} from 'app/components';
+import {useLocalization} from 'app/i18n';
+import {layout} from 'app/theme';
+import {HeroTile} from '../HeroTile';
+import {ActionMark} from './ActionMark';
+
+export function SideTile({kind, heroId, isMyHero, onSelectHero, style}) {
+    const {t, getHeroName} = useLocalization();
+
+    return (
+        <Touchable
+            aria-label={`${t(`suggestions.${kind}`)} ${getHeroName(heroId)}`}
+            onPress={() => onSelectHero(heroId)}
+            style={style}>
+            <View style={layout.fill}>
+                <HeroTile heroId={heroId} isMyHero={isMyHero} />
+                {kind === 'ban' && <ActionMark kind={kind} style={styles.mark} />}
+            </View>
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    mark: {top: 1, right: 1},
+});
