@@ -1,18 +1,85 @@
-import {FIXABLE_CONFLICT, LONG_NAMES, MID_DRAFT, MY_TURN, PREPARED_DRAFT, UNFIXABLE_CONFLICT} from '../storedStates';
+import version1Pack from '../../../test/fixtures/pack-1.0.0.json';
+import {
+    createDraftState,
+    FIXABLE_CONFLICT,
+    LONG_NAMES,
+    MID_DRAFT,
+    MY_TURN,
+    PREPARED_DRAFT,
+    UNFIXABLE_CONFLICT,
+} from '../storedStates';
+
+const HERO_POOL = {
+    heroPool: ['bruno', 'popol-and-kupa', 'beatrix', 'saber', 'tigreal', 'chou', 'kagura', 'estes', 'belerick'],
+    settings: {languageOverride: null, rankBand: 'high', handleY: 0.33, isHintDismissed: true, isMyHeroesFirst: true},
+};
+const MY_GOLD_SLOT = {laneManual: [false, false, true], myIndex: 2};
+const LONG_ENEMIES = ['esmeralda', 'guinevere', 'benedetta', 'yu-zhong', 'lapu-lapu'];
+
+const MY_HEROES_FIRST = {
+    ...HERO_POOL,
+    ...createDraftState(['suyou', 'xavier'], ['jungle', 'mid', 'gold'], {
+        ...MY_GOLD_SLOT,
+        enemies: ['ling', 'estes', 'lesley'],
+    }),
+};
+const MY_HEROES_BANS = {
+    ...HERO_POOL,
+    ...createDraftState([], [null, null, 'gold'], {...MY_GOLD_SLOT, enemies: [], bans: []}),
+};
+const LAST_PICK = createDraftState(
+    ['minsitthar', 'popol-and-kupa', 'yi-sun-shin', 'valentina'],
+    ['exp', 'jungle', 'jungle', 'mid'],
+    {
+        laneManual: [false, false, true],
+        enemies: LONG_ENEMIES,
+    },
+);
+const LONG_BANS = createDraftState(['ling', 'beatrix', 'kagura', 'chou'], ['jungle', 'gold', 'mid', 'exp'], {
+    laneManual: [true],
+    bans: ['popol-and-kupa', 'yi-sun-shin', 'minsitthar', 'gatotkaca', ...LONG_ENEMIES],
+});
+const TWO_CONFLICTS = createDraftState(
+    ['lancelot', 'popol-and-kupa', 'ling', 'melissa'],
+    ['jungle', 'gold', 'jungle', 'gold'],
+);
+const FULL_TEAM = createDraftState(
+    ['ling', 'beatrix', 'kagura', 'chou', 'tigreal'],
+    ['jungle', 'gold', 'mid', 'exp', 'roam'],
+);
+
+function scrollToLastSuggestion(page) {
+    return page
+        .getByRole('button', {name: /^(Pick|Ban) [^,]+\./})
+        .last()
+        .scrollIntoViewIfNeeded();
+}
 
 export function listDraftScenes(t) {
+    const selectBanTab = (page) => page.getByRole('tab', {name: t('suggestions.ban')}).tap();
+
     return {
         'draft-empty': {},
         'draft-my-turn': {state: MY_TURN},
         draft: {state: PREPARED_DRAFT},
+        'draft-my-heroes': {state: MY_HEROES_FIRST},
+        'draft-other-heroes': {state: MY_HEROES_FIRST, taps: [scrollToLastSuggestion]},
+        'draft-bans': {state: MY_HEROES_BANS, taps: [scrollToLastSuggestion]},
+        'draft-bans-long-names': {state: LONG_BANS, taps: [selectBanTab, scrollToLastSuggestion]},
+        'draft-bans-complete': {state: LONG_NAMES, taps: [selectBanTab]},
         'draft-conflict': {state: FIXABLE_CONFLICT},
         'draft-conflict-no-fix': {state: UNFIXABLE_CONFLICT},
-        'draft-complete': {state: LONG_NAMES},
-        'draft-my-heroes-empty': {taps: [t('filter.title'), t('filter.myHeroes'), t('common.done')]},
-        'sheet-filter': {state: MY_TURN, taps: [t('filter.title')]},
+        'draft-two-conflicts': {state: TWO_CONFLICTS},
+        'draft-last-pick-long-names': {state: LAST_PICK},
+        'draft-team-complete': {state: FULL_TEAM},
+        'draft-version-1-pack': {state: {...MY_HEROES_FIRST, contentPack: {...version1Pack, version: 9999}}},
+        'sheet-filter': {state: MY_HEROES_FIRST, taps: [t('filter.title')]},
         'sheet-team-check': {state: MID_DRAFT, taps: [t('teamCheck.title')]},
+        'sheet-team-check-all-gaps': {state: TWO_CONFLICTS, taps: [t('teamCheck.title')]},
+        'sheet-team-check-long-names': {state: LONG_NAMES, taps: [t('teamCheck.title')]},
         'sheet-rank': {state: MID_DRAFT, taps: [t('rank.title')]},
         'sheet-lane': {state: MID_DRAFT, taps: [t('lane.ofSlot', {name: t('slot.allies', {number: 3})})]},
-        'sheet-reset': {state: MID_DRAFT, taps: [t('common.reset')]},
+        'sheet-next-match': {state: MY_HEROES_FIRST, taps: [t('common.reset')]},
+        'sheet-next-match-empty': {taps: [t('common.reset')]},
     };
 }

@@ -1,5 +1,6 @@
 export {ConflictBanner} from './ConflictBanner';
 export {DamageMixBar} from './DamageMixBar';
+export {LaneTile} from './LaneTile';
 export {LaneTiles} from './LaneTiles';
 export {ResetConfirmation} from './ResetConfirmation';
 export {SlotCount} from './SlotCount';

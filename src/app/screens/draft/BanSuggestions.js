@@ -1,16 +1,13 @@
 import {EmptyState} from 'app/components';
+import {useBanSuggestions} from 'app/hooks/useBanSuggestions';
 import {describeBan, useLocalization} from 'app/i18n';
-import {useActions, useBanSuggestions, useDraft} from 'app/store';
-import {findEmptySlot} from 'core/draft';
 import {SuggestionList} from './SuggestionList';
 
 export function BanSuggestions() {
     const {t} = useLocalization();
-    const {addBan} = useActions();
-    const draft = useDraft();
-    const suggestions = useBanSuggestions();
+    const {suggestions, areBansFull, banHero} = useBanSuggestions();
 
-    if (findEmptySlot(draft, 'bans') === null) {
+    if (areBansFull) {
         return <EmptyState {...t('suggestions.empty.bansComplete')} />;
     }
 
@@ -20,7 +17,7 @@ export function BanSuggestions() {
             describeSuggestion={describeBan}
             actionLabel={t('suggestions.ban')}
             actionIcon="cancel"
-            onSelectHero={(heroId) => addBan({heroId})}
+            onSelectHero={banHero}
         />
     );
 }

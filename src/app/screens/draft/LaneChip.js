@@ -1,30 +1,37 @@
-import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Icon, Text, Touchable} from 'app/components';
 import {useAllyLane} from 'app/hooks/useAllyLane';
+import {useTextMeasure} from 'app/hooks/useTextMeasure';
 import {useLocalization} from 'app/i18n';
 import {addAlpha, colors, iconSizes, LANE_ICONS, layout, radius, spacing} from 'app/theme';
 
-const CHIP_HEIGHT = 24;
-
-export const LaneChip = memo(function LaneChip({slotIndex, onEditLane}) {
+/** The lane of an ally slot. A manual lane has an outline, and a pin where `width` allows a trailing icon. */
+export function LaneChip({slotIndex, width, onEditLane}) {
     const {t, getSlotName} = useLocalization();
-    const {lane, hasConflict} = useAllyLane(slotIndex);
+    const {lane, isManual, hasConflict} = useAllyLane(slotIndex);
+    const measureText = useTextMeasure(1);
     const laneName = lane && t(`lanes.${lane}`);
-    const stateLabel = hasConflict ? t('conflict.oneLane', {lane: laneName}) : (laneName ?? t('slot.empty'));
-    const slotLabel = t('lane.ofSlot', {name: getSlotName({slotGroup: 'allies', slotIndex})});
+    const hasTrailingIcon = !lane || 2 * iconSizes.xs + spacing.xxs + measureText(laneName, 'label') <= width;
+    const labelParts = [
+        t('lane.ofSlot', {name: getSlotName({slotGroup: 'allies', slotIndex})}),
+        hasConflict ? t('conflict.oneLane', {lane: laneName}) : (laneName ?? t('slot.empty')),
+        isManual && t('lane.manual'),
+    ];
 
     return (
         <Touchable
-            aria-label={`${slotLabel}, ${stateLabel}`}
+            aria-label={labelParts.filter(Boolean).join(', ')}
             onPress={() => onEditLane(slotIndex)}
             style={styles.target}>
             {hasConflict && <View style={styles.conflictFill} />}
             <View style={[layout.center, styles.chip, !hasConflict && (lane ? styles.assigned : styles.unassigned)]}>
+                {isManual && (
+                    <View style={[StyleSheet.absoluteFill, styles.outline, hasConflict && styles.conflictOutline]} />
+                )}
                 {lane && (
                     <Icon
                         name={hasConflict ? 'alert' : LANE_ICONS[lane]}
-                        size={iconSizes.sm}
+                        size={iconSizes.xs}
                         color={hasConflict ? 'text' : 'ally'}
                     />
                 )}
@@ -35,19 +42,26 @@ export const LaneChip = memo(function LaneChip({slotIndex, onEditLane}) {
                     style={styles.label}>
                     {laneName ?? t('lane.label')}
                 </Text>
-                <Icon name="menu-down" size={iconSizes.xs} color={hasConflict ? 'text' : 'secondary'} />
+                {hasTrailingIcon && (
+                    <Icon
+                        name={isManual ? 'pin' : 'menu-down'}
+                        size={iconSizes.xs}
+                        color={hasConflict || isManual ? 'text' : 'secondary'}
+                    />
+                )}
             </View>
         </Touchable>
     );
-});
+}
 
 const styles = StyleSheet.create({
     target: {flex: 1, paddingVertical: spacing.xs},
-    // On a narrow screen the arrow wraps onto a hidden second line.
-    chip: {flexDirection: 'row', flexWrap: 'wrap', height: CHIP_HEIGHT, overflow: 'hidden', borderRadius: radius.chip},
-    label: {marginLeft: spacing.xxs, lineHeight: CHIP_HEIGHT},
+    chip: {flexDirection: 'row', height: 24, borderRadius: radius.chip},
+    label: {marginLeft: spacing.xxs},
     assigned: {backgroundColor: addAlpha(colors.ally, 0.18)},
     unassigned: {backgroundColor: addAlpha(colors.ally, 0.09)},
+    outline: {borderWidth: 1, borderColor: colors.ally, borderRadius: radius.chip},
+    conflictOutline: {borderColor: colors.text},
     // Reaches under the banner, so the chip and the banner join.
     conflictFill: {
         position: 'absolute',

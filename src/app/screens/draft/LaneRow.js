@@ -1,25 +1,32 @@
 import {StyleSheet, View} from 'react-native';
 import {ConflictBanner} from 'app/components/draft';
+import {useLayoutWidth} from 'app/hooks/useLayoutWidth';
 import {Entrance} from 'app/screenComponents';
-import {useDraft} from 'app/store';
+import {useAppState} from 'app/store';
 import {radius, spacing} from 'app/theme';
 import {findLaneConflicts, TEAM_SLOT_INDEXES} from 'core/draft';
 import {LaneChip} from './LaneChip';
-import {slotRowStyles} from './slotRowStyles';
+import {getSlotWidth, slotRowStyles} from './slotRowStyles';
 
 export function LaneRow({onEditLane}) {
-    const conflicts = findLaneConflicts(useDraft());
+    const hasConflict = useAppState(({draft}) => findLaneConflicts(draft).length > 0);
+    const [rowWidth, onLayout] = useLayoutWidth();
 
     return (
         <View style={styles.section}>
-            <View style={slotRowStyles.row}>
+            <View onLayout={onLayout} style={slotRowStyles.row}>
                 {TEAM_SLOT_INDEXES.map((slotIndex) => (
-                    <LaneChip key={slotIndex} slotIndex={slotIndex} onEditLane={onEditLane} />
+                    <LaneChip
+                        key={slotIndex}
+                        slotIndex={slotIndex}
+                        width={getSlotWidth(rowWidth)}
+                        onEditLane={onEditLane}
+                    />
                 ))}
             </View>
-            {conflicts.length > 0 && (
+            {hasConflict && (
                 <Entrance animation="shake">
-                    <ConflictBanner conflicts={conflicts} onEditLane={onEditLane} style={styles.banner} />
+                    <ConflictBanner onEditLane={onEditLane} style={styles.banner} />
                 </Entrance>
             )}
         </View>
@@ -28,5 +35,5 @@ export function LaneRow({onEditLane}) {
 
 const styles = StyleSheet.create({
     section: {marginBottom: spacing.xs},
-    banner: {minHeight: 36, paddingRight: spacing.xs, borderRadius: radius.slot},
+    banner: {minHeight: 36, borderRadius: radius.slot},
 });

@@ -11,8 +11,9 @@ import {SLOT_GAP} from './slotRowStyles';
 
 const SLIDE_TIMING = {duration: 180, easing: Easing.out(Easing.quad)};
 
-export function Marker({slotIndex, columnWidth, onMove}) {
+export function Marker({slotIndex, width, onMove}) {
     const {t} = useLocalization();
+    const columnWidth = width + SLOT_GAP;
     const restingOffset = slotIndex * columnWidth;
     const maxOffset = (TEAM_SIZE - 1) * columnWidth;
     const offset = useSharedValue(restingOffset);
@@ -32,9 +33,7 @@ export function Marker({slotIndex, columnWidth, onMove}) {
 
     return (
         <GestureDetector gesture={dragGesture}>
-            <Animated.View
-                aria-hidden
-                style={[layout.spreadRow, styles.marker, {width: columnWidth - SLOT_GAP}, positionStyle]}>
+            <Animated.View aria-hidden style={[layout.spreadRow, styles.marker, {width}, positionStyle]}>
                 <Icon name="chevron-left" size={iconSizes.sm} color="onAccent" />
                 <Text variant="tier" color="onAccent" maxFontScale={1}>
                     {t('slot.marker')}

@@ -1,28 +1,25 @@
-import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Icon, Touchable} from 'app/components';
+import {useLayoutWidth} from 'app/hooks/useLayoutWidth';
 import {useLocalization} from 'app/i18n';
 import {useActions, useAppState} from 'app/store';
 import {addAlpha, colors, iconSizes, layout, radius, spacing} from 'app/theme';
-import {TEAM_SIZE, TEAM_SLOT_INDEXES} from 'core/draft';
+import {TEAM_SLOT_INDEXES} from 'core/draft';
 import {Marker} from './Marker';
-import {SLOT_GAP, slotRowStyles} from './slotRowStyles';
+import {getSlotWidth, slotRowStyles} from './slotRowStyles';
 
 const TRACK_COLOR = addAlpha(colors.ally, 0.4);
 
 /** One stop above each ally slot. A tap on a stop, or a drag of the marker, moves "my hero" there. */
 export function MarkerTrack() {
     const {t} = useLocalization();
-    const {setMySlot} = useActions();
+    const {moveMarker} = useActions();
     const myIndex = useAppState((state) => state.draft.myIndex);
-    const [trackWidth, setTrackWidth] = useState(0);
-    const moveMarker = (slotIndex) => setMySlot({slotIndex});
+    const [trackWidth, onLayout] = useLayoutWidth();
+    const handleMove = (slotIndex) => moveMarker({slotIndex});
 
     return (
-        <View
-            role="radiogroup"
-            onLayout={(event) => setTrackWidth(event.nativeEvent.layout.width)}
-            style={slotRowStyles.row}>
+        <View role="radiogroup" onLayout={onLayout} style={slotRowStyles.row}>
             <View style={styles.line} />
             {TEAM_SLOT_INDEXES.map((slotIndex) => (
                 <Touchable
@@ -30,15 +27,15 @@ export function MarkerTrack() {
                     role="radio"
                     aria-label={t('slot.moveMarker', {number: slotIndex + 1})}
                     aria-checked={slotIndex === myIndex}
-                    onPress={() => moveMarker(slotIndex)}
+                    onPress={() => handleMove(slotIndex)}
                     style={styles.stop}>
                     <View style={[layout.center, styles.circle]}>
                         <Icon name="account-outline" size={iconSizes.sm} color="ally" />
                     </View>
                 </Touchable>
             ))}
-            {trackWidth > 0 && (
-                <Marker slotIndex={myIndex} columnWidth={(trackWidth + SLOT_GAP) / TEAM_SIZE} onMove={moveMarker} />
+            {Number.isFinite(trackWidth) && (
+                <Marker slotIndex={myIndex} width={getSlotWidth(trackWidth)} onMove={handleMove} />
             )}
         </View>
     );

@@ -1,41 +1,37 @@
 import {Button, EmptyState} from 'app/components';
+import {usePickSuggestions} from 'app/hooks/usePickSuggestions';
 import {describePick, useLocalization} from 'app/i18n';
-import {useActions, useDraft, usePickSuggestions, useUsablePreparations} from 'app/store';
-import {findEmptySlot} from 'core/draft';
+import {useAppState} from 'app/store';
+import {OpenLaneOffers} from './OpenLaneOffers';
 import {SuggestionList} from './SuggestionList';
 
-export function PickSuggestions({filter, onClearFilter, onAddPreparation}) {
+export function PickSuggestions() {
     const {t} = useLocalization();
-    const {addPick} = useActions();
-    const draft = useDraft();
-    const suggestions = usePickSuggestions(filter);
-    const hasPreparations = useUsablePreparations().length > 0;
+    const {suggestions, isTeamFull, offeredLanes, setLaneFilter, pickHero} = usePickSuggestions();
+    const isMyHeroesFirst = useAppState(({settings}) => settings.isMyHeroesFirst);
 
-    if (findEmptySlot(draft, 'allies') === null) {
+    if (isTeamFull) {
         return <EmptyState {...t('suggestions.empty.picksComplete')} />;
-    }
-    if (filter.isMyHeroesOnly && !hasPreparations) {
-        return (
-            <EmptyState {...t('suggestions.empty.noPreparations')}>
-                <Button label={t('preparation.addTitle')} icon="plus" onPress={onAddPreparation} />
-            </EmptyState>
-        );
     }
     if (suggestions.length === 0) {
         return (
             <EmptyState {...t('suggestions.empty.noMatches')}>
-                <Button label={t('filter.clear')} onPress={onClearFilter} />
+                <Button label={t('filter.clear')} onPress={() => setLaneFilter(null)} />
             </EmptyState>
         );
     }
 
     return (
-        <SuggestionList
-            suggestions={suggestions}
-            describeSuggestion={describePick}
-            actionLabel={t('suggestions.pick')}
-            actionIcon="plus-circle-outline"
-            onSelectHero={(heroId) => addPick({heroId, lane: filter.lane})}
-        />
+        <>
+            {offeredLanes.length > 0 && <OpenLaneOffers lanes={offeredLanes} onSelectLane={setLaneFilter} />}
+            <SuggestionList
+                suggestions={suggestions}
+                leadingRowCount={isMyHeroesFirst ? suggestions.filter(({isMyHero}) => isMyHero).length : 0}
+                describeSuggestion={describePick}
+                actionLabel={t('suggestions.pick')}
+                actionIcon="plus-circle-outline"
+                onSelectHero={pickHero}
+            />
+        </>
     );
 }

@@ -1,54 +1,64 @@
 import {StyleSheet, View} from 'react-native';
-import {GameIcon, Icon, IconLabel, Text, TierBadge, Touchable} from 'app/components';
+import {CornerMark, GameIcon, Icon, Text, TierBadge, Touchable} from 'app/components';
 import {useLocalization} from 'app/i18n';
 import {useCatalog} from 'app/store';
 import {colors, gameIconSizes, iconSizes, layout, spacing} from 'app/theme';
+import {EvidenceLine} from './EvidenceLine';
 
-const EVIDENCE_LINE_HEIGHT = 21;
+/** The hero icon, its gap and both margins. */
+const NON_TEXT_WIDTH = gameIconSizes.row + 3 * spacing.md;
 
-export function SuggestionRow({suggestion, describeSuggestion, actionLabel, actionIcon, onSelectHero}) {
+export function SuggestionRow({suggestion, width, describeSuggestion, actionLabel, actionIcon, onSelectHero}) {
     const localization = useLocalization();
-    const hero = useCatalog().heroesById.get(suggestion.heroId);
-    const heroName = localization.getHeroName(hero.id);
+    const {heroId, tierRow, isMyHero} = suggestion;
+    const {iconKey} = useCatalog().heroesById.get(heroId);
+    const heroName = localization.getHeroName(heroId);
     const {reason, evidence} = describeSuggestion(suggestion, localization);
+    const labelParts = [
+        `${actionLabel} ${heroName}`,
+        isMyHero && localization.t('suggestions.myHero'),
+        reason,
+        ...evidence.map(({label}) => label),
+    ];
 
     return (
         <Touchable
-            aria-label={[`${actionLabel} ${heroName}`, reason, ...evidence.map(({label}) => label)].join('. ')}
-            onPress={() => onSelectHero(hero.id)}
+            aria-label={labelParts.filter(Boolean).join('. ')}
+            onPress={() => onSelectHero(heroId)}
             style={styles.row}>
-            <GameIcon kind="hero" iconKey={hero.iconKey} size={gameIconSizes.row} />
+            <View>
+                <GameIcon kind="hero" iconKey={iconKey} size={gameIconSizes.row} />
+                {isMyHero && <CornerMark icon="star" size={iconSizes.lg} />}
+            </View>
             <View style={styles.lines}>
                 <View style={styles.titleLine}>
-                    <Text variant="name">{heroName}</Text>
-                    <TierBadge tier={suggestion.tierRow.tier} />
-                    <Text variant="detail" color="secondary" numberOfLines={1} style={layout.fill}>
-                        {reason}
-                    </Text>
-                    <Icon name={actionIcon} size={iconSizes.lg} color="muted" />
+                    <View style={[layout.wrap, styles.title]}>
+                        <Text variant="name">{heroName}</Text>
+                        <TierBadge tier={tierRow.tier} />
+                        <Text variant="detail" color="secondary" style={layout.shrink}>
+                            {reason}
+                        </Text>
+                    </View>
+                    <Icon name={actionIcon} color="muted" />
                 </View>
-                <View style={[layout.wrap, styles.evidenceLine]}>
-                    {evidence.map((entry, index) => (
-                        <IconLabel key={index} {...entry} style={styles.evidence} />
-                    ))}
-                </View>
+                <EvidenceLine evidence={evidence} width={width - NON_TEXT_WIDTH} />
             </View>
         </Touchable>
     );
 }
 
 const styles = StyleSheet.create({
-    row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingLeft: spacing.md},
+    row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingLeft: spacing.md},
     lines: {
         flex: 1,
         justifyContent: 'center',
-        minHeight: 54,
+        gap: spacing.xxs,
+        paddingVertical: spacing.sm,
         paddingRight: spacing.md,
         borderBottomWidth: 1,
         borderBottomColor: colors.divider,
     },
-    titleLine: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
-    // Entries that do not fit wrap onto a hidden second line.
-    evidenceLine: {columnGap: spacing.sm, height: EVIDENCE_LINE_HEIGHT, overflow: 'hidden'},
-    evidence: {gap: spacing.xxs, height: EVIDENCE_LINE_HEIGHT},
+    titleLine: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs},
+    // A reason that does not fit beside the name wraps whole onto its own line.
+    title: {flex: 1, alignItems: 'center', columnGap: spacing.sm},
 });

@@ -8,22 +8,27 @@ import {layout} from 'app/theme';
 import {listHeroIds} from 'core/draft';
 import {TeamGapRow} from './TeamGapRow';
 
+/** `teamCheck` is the result of `useTeamCheck`. */
 export function TeamCheckSheet({teamCheck, onClose}) {
     const {t, joinHeroNames} = useLocalization();
     const allyIds = listHeroIds(useDraft(), 'allies');
-    const {physicalPercent, gaps, openLanes} = teamCheck;
-    const hasDamageGap = !teamCheck.isDamageBalanced;
+    const {physicalPercent, isDamageBalanced, gaps, pickGapHero} = teamCheck;
+
+    function handlePick(gap) {
+        pickGapHero(gap);
+        onClose();
+    }
 
     return (
         <Sheet title={t('teamCheck.title')} note={joinHeroNames(allyIds)} onClose={onClose}>
-            <View style={layout.spreadRow}>
+            <View style={[layout.row, layout.spreadRow]}>
                 <IconLabel
                     icon="sword"
                     variant="label"
                     color="physical"
                     label={t('teamCheck.physical', {percent: physicalPercent})}
                 />
-                {!hasDamageGap && <IconLabel icon="check-bold" color="positive" label={t('teamCheck.balanced')} />}
+                {isDamageBalanced && <IconLabel icon="check-bold" color="positive" label={t('teamCheck.balanced')} />}
                 <IconLabel
                     icon="auto-fix"
                     variant="label"
@@ -37,9 +42,8 @@ export function TeamCheckSheet({teamCheck, onClose}) {
                     <TeamGapRow
                         key={gap.type}
                         gap={gap}
-                        openLanes={openLanes}
                         hasDivider={index < gaps.length - 1}
-                        onHeroAdded={onClose}
+                        onPickHero={() => handlePick(gap)}
                     />
                 ))}
                 {gaps.length === 0 && <DetailRow icon="check-circle" iconColor="positive" {...t('teamCheck.noGaps')} />}

@@ -1,36 +1,32 @@
 import {StyleSheet, View} from 'react-native';
-import {DetailRow, FittedName, GameIcon, Icon} from 'app/components';
+import {DetailRow, FittedName, GameIcon, Icon, Text} from 'app/components';
 import {useLocalization} from 'app/i18n';
-import {useActions, useCatalog} from 'app/store';
-import {gameIconSizes, iconSizes, layout} from 'app/theme';
+import {useCatalog} from 'app/store';
+import {gameIconSizes, layout} from 'app/theme';
 
-export function TeamGapRow({gap, openLanes, hasDivider, onHeroAdded}) {
-    const {t, getHeroName, joinWords} = useLocalization();
-    const {addPick} = useActions();
+/** A gap of `useTeamCheck`. With a hero to offer, the row is a button that calls `onPickHero`. */
+export function TeamGapRow({gap, hasDivider, onPickHero}) {
+    const {t, getHeroName} = useLocalization();
     const hero = useCatalog().heroesById.get(gap.heroId);
-    const isLaneGap = gap.type === 'openLanes';
-    const laneNames = openLanes.map((lane) => t(`lanes.${lane}`));
-
-    function addHero() {
-        addPick({heroId: hero.id});
-        onHeroAdded();
-    }
 
     return (
         <DetailRow
-            icon={isLaneGap ? 'map-marker-outline' : 'alert-circle'}
-            iconColor={isLaneGap ? 'secondary' : 'accent'}
-            title={t(`teamCheck.gaps.${gap.type}.title`, {count: laneNames.length, lanes: joinWords(laneNames, 'and')})}
-            description={t(`teamCheck.gaps.${gap.type}.description`)}
+            icon={gap.icon}
+            iconColor={gap.color}
+            title={gap.title}
+            description={gap.description}
             hasDivider={hasDivider}
-            onPress={hero && addHero}>
+            onPress={hero && onPickHero}>
             {hero && (
                 <View style={[layout.tightRow, styles.offer]}>
                     <GameIcon kind="hero" iconKey={hero.iconKey} size={gameIconSizes.small} />
                     <View style={layout.fill}>
                         <FittedName name={getHeroName(hero.id)} variant="label" />
+                        <Text variant="caption" color="secondary" maxFontScale={1}>
+                            {t(`lanes.${gap.lane}`)}
+                        </Text>
                     </View>
-                    <Icon name="plus-circle-outline" size={iconSizes.lg} />
+                    <Icon name="plus-circle-outline" />
                 </View>
             )}
         </DetailRow>

@@ -1,5 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {spacing} from 'app/theme';
+import {TEAM_SIZE} from 'core/draft';
 
 export const SLOT_GAP = spacing.xs;
 
@@ -7,3 +8,7 @@ export const SLOT_GAP = spacing.xs;
 export const slotRowStyles = StyleSheet.create({
     row: {flexDirection: 'row', gap: SLOT_GAP},
 });
+
+export function getSlotWidth(rowWidth) {
+    return (rowWidth - (TEAM_SIZE - 1) * SLOT_GAP) / TEAM_SIZE;
+}
