@@ -9,6 +9,7 @@ import {
     createOptionalParser,
     createReferenceParser,
     parseBoolean,
+    parseCamelCaseId,
     parseId,
     parseText,
 } from './cellParsers';
@@ -28,7 +29,7 @@ const SUMMARY_COLUMNS = {id: parseId, name: parseText, summary_english: parseTex
 function readDefinitionTables(readRows) {
     const parseItemTags = createListParser(createEnumParser(ITEM_TAGS));
     const heroTags = readRows('hero-tags.csv', ['id'], {
-        id: parseText,
+        id: parseCamelCaseId,
         excluded_damage_type: createOptionalParser(createEnumParser(DAMAGE_TYPES)),
         description: parseText,
     });
@@ -62,7 +63,7 @@ function readDefinitionTables(readRows) {
             tier: createIntegerParser(1, TALENT_TIERS.length),
         }),
         spells: readRows('spells.csv', ['id'], SUMMARY_COLUMNS),
-        archetypes: readRows('archetypes.csv', ['id'], {id: parseText, description: parseText}),
+        archetypes: readRows('archetypes.csv', ['id'], {id: parseCamelCaseId, description: parseText}),
     };
 }
 

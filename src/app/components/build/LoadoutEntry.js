@@ -22,6 +22,6 @@ export function LoadoutEntry({kind, id, children}) {
 }
 
 const styles = StyleSheet.create({
-    entry: {flexDirection: 'row', flexGrow: 1, flexShrink: 1, minWidth: '40%', gap: spacing.sm},
+    entry: {flexDirection: 'row', flexGrow: 1, flexShrink: 1, minWidth: '44%', gap: spacing.sm},
     icon: {alignSelf: 'center'},
 });

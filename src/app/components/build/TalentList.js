@@ -21,7 +21,7 @@ export function TalentList({talentIds, style}) {
                     <Text variant="label" style={{minWidth: nameWidth + spacing.xs}}>
                         {getPackText(talent.names)}
                     </Text>
-                    <Text variant="caption" color="secondary" style={layout.fill}>
+                    <Text variant="caption" color="secondary" style={styles.effect}>
                         {getPackText(talent.summary)}
                     </Text>
                 </View>
@@ -32,4 +32,5 @@ export function TalentList({talentIds, style}) {
 
 const styles = StyleSheet.create({
     list: {gap: spacing.xxs},
+    effect: {flex: 1, paddingVertical: spacing.xxs},
 });

@@ -119,6 +119,12 @@ describe('with a preparation', () => {
     it('omits the second spell', () => {
         expect(screen.queryByText(/^Also played/)).not.toBeOnTheScreen();
     });
+
+    it('opens that entry from Edit', async () => {
+        await pressButtons('Edit preparation');
+
+        expect(screen.getByRole('heading', {name: 'Edit preparation'})).toBeOnTheScreen();
+    });
 });
 
 describe('item sheet', () => {
