@@ -1,5 +1,6 @@
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
+import packageJson from '../../package.json';
 
 function readProjectFile(relativePath) {
     return readFileSync(path.resolve(__dirname, '../..', relativePath), 'utf8');
@@ -8,6 +9,12 @@ function readProjectFile(relativePath) {
 function listCaptures(text, pattern) {
     return Array.from(text.matchAll(pattern), ([, capture]) => capture);
 }
+
+it('has the version of package.json', () => {
+    const versionNames = listCaptures(readProjectFile('android/app/build.gradle'), /versionName = "(.+)"/g);
+
+    expect(versionNames).toEqual([packageJson.version]);
+});
 
 it("protects the notification's icon from resource shrinking", () => {
     const [iconName] = listCaptures(readProjectFile('src/infra/createForegroundService.js'), /smallIcon: '(\w+)'/g);

@@ -15,21 +15,16 @@ const COUNTDOWN_INTERVAL_MS = 15000;
 
 export function OverlayScreen({onOpenAbout}) {
     const {t} = useLocalization();
-    const {checkOverlay} = useActions();
+    const {refreshAccess} = useActions();
     const status = useAccessStatus();
     const {runState, permission, isExplainerVisible} = useAppState((state) => state.overlay);
-    const isRunning = runState === 'running';
 
     useEffect(() => {
-        checkOverlay();
-    }, [checkOverlay]);
-
-    useEffect(() => {
-        // A running overlay has its own check timer.
-        const timer = isRunning ? null : setInterval(checkOverlay, COUNTDOWN_INTERVAL_MS);
+        refreshAccess();
+        const timer = setInterval(refreshAccess, COUNTDOWN_INTERVAL_MS);
 
         return () => clearInterval(timer);
-    }, [checkOverlay, isRunning]);
+    }, [refreshAccess]);
 
     return (
         <Screen>
@@ -37,7 +32,7 @@ export function OverlayScreen({onOpenAbout}) {
             <ScreenHeader title={t('tabs.Overlay')} onOpenAbout={onOpenAbout} />
             <ScrollView contentContainerStyle={styles.content}>
                 <OverlayIllustration isLocked={status.type === 'locked'} />
-                <AccessSummary status={status} isRunning={isRunning} />
+                <AccessSummary status={status} isRunning={runState === 'running'} />
                 {runState === 'failed' && <Notice message={t('overlay.startFailed')} />}
                 {permission === 'unavailable' && <Notice message={t('overlay.unavailable')} />}
                 <OverlayButtons status={status} />

@@ -135,6 +135,18 @@ describe('running in the background', () => {
     });
 });
 
+it('counts a day with the phone turned off after a clock rollback', async () => {
+    await startApp(1);
+    services.clock.deviceOffsetMs = -100 * HOUR_MS;
+    await store.actions.checkOverlay();
+
+    services.clock.skippedMs = 24 * HOUR_MS;
+    jest.spyOn(services.clock, 'getElapsedRealtimeMs').mockResolvedValue(MINUTE_MS);
+    store = await startStore(services);
+
+    expect(getStatusType()).toBe('locked');
+});
+
 describe('a change of language', () => {
     beforeEach(async () => {
         await startApp();
