@@ -91,7 +91,6 @@ export function describePick(suggestion, localization) {
     return {
         reason: describeReason(suggestion, counteredEnemyIds.length, localization.t),
         evidence: entries.map((entry, index) => ({...entry, isRequired: index < REQUIRED_PICK_EVIDENCE_COUNT})),
-        summary: entries[0].label,
     };
 }
 
@@ -114,6 +113,5 @@ export function describeBan(suggestion, localization) {
     return {
         reason: describeReason(suggestion, counteredAllyIds.length, localization.t),
         evidence: entries.map((entry, index) => ({...entry, isRequired: index === 0})),
-        summary: entries[0].label,
     };
 }

@@ -71,7 +71,6 @@ export function createDraftActions({store, bindStoredValue}) {
         clearSlot: createUndoableAction(clearSlot),
         setLane: createUndoableAction(setLane),
         moveMarker: createUndoableAction(moveMarker),
-        setMySlot: createUndoableAction(moveMarker),
         addPick: createUndoableAction((options) => addPick({...options, myHeroes: indexMyHeroes(store.getState())})),
         addBan: createUndoableAction(addBan),
         applyLaneFix: createUndoableAction(applyLaneFix),

@@ -90,7 +90,7 @@ describe('fitEvidence', () => {
         ['keeps the names that just fit', 52, ['Counters Fanny, Layla', 'Weak to Valir, Ling', 'Fills Roam']],
         ['counts the favourable names first', 51, ['Counters 2', 'Weak to Valir, Ling', 'Fills Roam']],
         ['counts the weakness before it drops an entry', 40, ['Counters 2', 'Weak to 2', 'Fills Roam']],
-        ['drops the trailing entry', 30, ['Counters 2', 'Weak to 2']],
+        ['gives the width of a dropped entry back to the names', 30, ['Counters 2', 'Weak to Valir, Ling']],
         ['never drops the first two entries of a pick', 1, ['Counters 2', 'Weak to 2']],
     ])('%s', (_, width, expectedLabels) => {
         expect(listLabels(fitToWidth(pickEvidence, width).entries)).toEqual(expectedLabels);

@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
     // The icon gives up width to a long one-word name.
     iconFrame: {flexShrink: 1, width: 21, height: SLOT_HEIGHT, overflow: 'hidden', opacity: 0.7},
     name: {flexGrow: 1, flexShrink: 0, paddingHorizontal: spacing.xxs, lineHeight: 12, textAlign: 'center'},
-    wrappingName: {flexBasis: 36},
+    wrappingName: {flexBasis: 43},
 });

@@ -52,18 +52,18 @@ export function NextMatchSheet({onConfirm, onClose}) {
                 </View>
             </NextMatchField>
             <NextMatchField label={firstPick.label}>{renderSegmentPicker(firstPick)}</NextMatchField>
-            <View style={styles.buttons}>
+            <View style={[layout.wrap, styles.buttons]}>
                 <Button
                     label={t(hasHeroes ? 'nextMatch.keep' : 'common.cancel')}
                     variant="secondary"
                     onPress={onClose}
-                    style={layout.fill}
+                    style={styles.button}
                 />
                 <Button
                     label={t(hasHeroes ? 'nextMatch.reset' : 'nextMatch.start')}
                     icon={hasHeroes ? 'restart' : 'play'}
                     onPress={handleConfirm}
-                    style={layout.fill}
+                    style={styles.button}
                 />
             </View>
         </Sheet>
@@ -72,5 +72,6 @@ export function NextMatchSheet({onConfirm, onClose}) {
 
 const styles = StyleSheet.create({
     segments: {marginHorizontal: 0},
-    buttons: {flexDirection: 'row', gap: spacing.sm, marginTop: spacing.sm},
+    buttons: {gap: spacing.sm, marginTop: spacing.sm},
+    button: {flexGrow: 1, minWidth: '40%'},
 });
