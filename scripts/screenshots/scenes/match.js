@@ -15,8 +15,8 @@ const TIME_BAR = createTrialState(23.8);
 const ALLY_LANES = ['mid', 'jungle', 'gold', 'exp', 'roam'];
 
 const MATCH = {
-    ...PREPARATIONS,
-    ...createDraftState(['cecilion', 'ling', 'lesley', 'aldous', 'hylos'], ALLY_LANES, {
+    'preparation/nolan/jungle': {...PREPARATIONS['preparation/ling/jungle'], heroId: 'nolan'},
+    ...createDraftState(['cecilion', 'nolan', 'lesley', 'aldous', 'hylos'], ALLY_LANES, {
         enemies: ['estes', 'saber', 'valir', 'popol-and-kupa', 'khaleed'],
     }),
 };
@@ -93,7 +93,7 @@ function listMatchViewScenes(t) {
         'panel-matchup-pack-1': {state: {...MATCH, ...VERSION_1_PACK}, taps: [matchupTab]},
         'panel-item': {state: MATCH, taps: ['Sea Halberd']},
         'panel-item-boots': {state: TANK_MATCH, taps: [buildStrip, /Boots/]},
-        'panel-item-also-consider': {state: FALLBACK_MATCH, taps: [buildStrip, 'Tough Boots']},
+        'panel-item-also-consider': {state: MATCH, taps: [(page) => page.getByText(/^vs /).first().tap()]},
         'panel-item-pack-1': {state: {...MATCH, ...VERSION_1_PACK}, taps: ['Sea Halberd']},
     };
 }

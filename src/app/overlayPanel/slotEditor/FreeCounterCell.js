@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {CornerMark, FittedName, Icon, Text, TierBadge, Touchable} from 'app/components';
 import {HeroIcon, MatchupPoints} from 'app/components/match';
 import {useLocalization} from 'app/i18n';
-import {gameIconSizes, iconSizes, layout, sizes, spacing} from 'app/theme';
+import {gameIconSizes, iconSizes, layout, spacing} from 'app/theme';
 import {usePanelLayout} from '../usePanelLayout';
 
 function describeLane({filledLane, takenLane}, t) {
@@ -13,7 +13,7 @@ function describeLane({filledLane, takenLane}, t) {
     return takenLane && t('slotEditor.takenLane', {lane: t(`lanes.${takenLane}`)});
 }
 
-export function FreeCounterCell({counter, width, canPick, onPick}) {
+export function FreeCounterCell({counter, canPick, onPick, style}) {
     const {t, getHeroName, formatPoints} = useLocalization();
     const {isSmall} = usePanelLayout();
     const {heroId, tier, points, isMyHero, filledLane} = counter;
@@ -33,13 +33,13 @@ export function FreeCounterCell({counter, width, canPick, onPick}) {
             disabled={!canPick}
             isDimmed={false}
             onPress={onPick}
-            style={[layout.row, isSmall ? styles.smallCell : styles.cell, {width}]}>
+            style={[layout.row, style]}>
             <View>
                 <HeroIcon heroId={heroId} size={isSmall ? gameIconSizes.compact : gameIconSizes.medium} />
                 {canPick && <CornerMark icon="plus" color="ally" isOutlined size={iconSizes.sm} style={styles.plus} />}
             </View>
             <View style={styles.texts}>
-                <View style={styles.title}>
+                <View style={layout.tightRow}>
                     {isMyHero && <Icon name="star" size={iconSizes.xs} color="accent" />}
                     <View style={layout.shrink}>
                         <FittedName name={heroName} variant="label" maxLength={11} />
@@ -63,9 +63,6 @@ export function FreeCounterCell({counter, width, canPick, onPick}) {
 }
 
 const styles = StyleSheet.create({
-    cell: {minHeight: sizes.bar},
-    smallCell: {minHeight: sizes.panelTouchTarget},
     plus: {top: 'auto', bottom: -spacing.xs},
     texts: {flex: 1, marginRight: spacing.xxs},
-    title: {flexDirection: 'row', alignItems: 'center', gap: spacing.xxs},
 });

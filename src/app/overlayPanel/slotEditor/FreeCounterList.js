@@ -9,16 +9,18 @@ import {listFreeCounters} from 'core/match';
 import {usePanelLayout} from '../usePanelLayout';
 import {FreeCounterCell} from './FreeCounterCell';
 
+const LANDSCAPE_ROW_COUNT = 3;
+
 /** The free heroes that counter an enemy. A tap picks one and calls `onChange`, unless the ally team is full. */
 export function FreeCounterList({enemyId, onChange}) {
     const {t, getHeroName} = useLocalization();
     const {addPick} = useActions();
     const {catalog, draft, rankBand} = useDraftContext();
     const myHeroes = useMyHeroes();
-    const {width, isLandscape} = usePanelLayout();
+    const {isLandscape, isSmall} = usePanelLayout();
     const counters = listFreeCounters({catalog, draft, enemyId, rankBand, myHeroes});
     const canPick = counters.length > 0 && findEmptySlot(draft, 'allies') !== null;
-    const columnCount = isLandscape ? 2 : 1;
+    const cellSize = {width: isLandscape ? '50%' : '100%', minHeight: isSmall ? sizes.panelTouchTarget : sizes.bar};
 
     function pickHero(heroId) {
         addPick({heroId});
@@ -37,12 +39,12 @@ export function FreeCounterList({enemyId, onChange}) {
                     </Text>
                 )}
             </View>
-            <View style={[layout.wrap, isLandscape && styles.landscapeCells]}>
+            <View style={[layout.wrap, isLandscape && {height: LANDSCAPE_ROW_COUNT * cellSize.minHeight}]}>
                 {counters.map((counter) => (
                     <FreeCounterCell
                         key={counter.heroId}
                         counter={counter}
-                        width={Math.floor((width - 2 * spacing.sm) / columnCount)}
+                        style={cellSize}
                         canPick={canPick}
                         onPick={() => pickHero(counter.heroId)}
                     />
@@ -58,8 +60,7 @@ export function FreeCounterList({enemyId, onChange}) {
 }
 
 const styles = StyleSheet.create({
-    list: {flexGrow: 3, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs},
+    list: {paddingHorizontal: spacing.sm, paddingVertical: spacing.xs},
     header: {flexWrap: 'wrap', columnGap: spacing.sm},
-    landscapeCells: {flexGrow: 1, minHeight: 3 * sizes.panelTouchTarget},
     emptyMessage: {flex: 1, paddingVertical: spacing.sm},
 });

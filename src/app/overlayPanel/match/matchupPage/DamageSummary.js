@@ -1,8 +1,8 @@
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {IconLabel, Text} from 'app/components';
 import {DamageMixBar} from 'app/components/draft';
 import {useLocalization} from 'app/i18n';
-import {layout} from 'app/theme';
+import {layout, spacing} from 'app/theme';
 import {usePanelLayout} from '../../usePanelLayout';
 
 export function DamageSummary({physicalPercent, threatTag}) {
@@ -10,7 +10,7 @@ export function DamageSummary({physicalPercent, threatTag}) {
     const shareVariant = usePanelLayout().isSmall ? 'micro' : 'caption';
 
     return (
-        <View accessible>
+        <View accessible style={styles.summary}>
             <Text variant="overline" color="muted">
                 {t('match.damage.title')}
             </Text>
@@ -35,3 +35,7 @@ export function DamageSummary({physicalPercent, threatTag}) {
         </View>
     );
 }
+
+const styles = StyleSheet.create({
+    summary: {gap: spacing.xxs},
+});

@@ -20,7 +20,7 @@ export function MatchupPage({match}) {
     if (!isLandscape) {
         return (
             <ScrollView contentContainerStyle={styles.portraitPage}>
-                <EnemyList match={match} width={width} />
+                <EnemyList match={match} width={width} style={styles.portraitEnemies} />
                 <View style={[styles.summaries, styles.portraitSummaries]}>{summaries}</View>
             </ScrollView>
         );
@@ -39,5 +39,6 @@ const styles = StyleSheet.create({
     landscapePage: {flex: 1, flexDirection: 'row'},
     portraitPage: {flexGrow: 1},
     summaries: {justifyContent: 'space-evenly', paddingHorizontal: spacing.sm, backgroundColor: colors.raised},
-    portraitSummaries: {flexGrow: 1, gap: spacing.md, paddingVertical: spacing.sm},
+    portraitEnemies: {flexGrow: 1},
+    portraitSummaries: {flexGrow: 2, gap: spacing.md, paddingVertical: spacing.sm},
 });

@@ -13,7 +13,7 @@ const SIZES = {
 };
 const OPPONENT_SIZES = {
     regular: {iconSize: gameIconSizes.row, nameVariants: ['name', 'label', 'micro'], pointsVariant: 'title'},
-    small: {iconSize: gameIconSizes.small, nameVariants: ['name', 'label', 'micro'], pointsVariant: 'figure'},
+    small: {iconSize: gameIconSizes.small, nameVariants: ['name', 'label', 'micro'], pointsVariant: 'heading'},
 };
 
 /** An enemy with its relation to the player's hero and their points, in `width` dp. */
