@@ -3,7 +3,7 @@ import {getTranslator} from '../../src/app/i18n/translator';
 /** Longer than the interval in which the app takes a second tap on one spot for half of a double tap. */
 const TAP_INTERVAL_MS = 260;
 
-const CONTROL_ROLES = ['button', 'tab', 'radio', 'switch', 'link'];
+const CONTROL_ROLES = ['button', 'tab', 'radio', 'switch', 'checkbox', 'link'];
 
 function padSlots(values, length, emptyValue = null) {
     return Array.from({length}, (_, index) => values?.[index] ?? emptyValue);

@@ -1,7 +1,7 @@
 import {Image} from 'react-native';
 import {iconImagesByKind} from 'app/assets/generated';
 
-/** The bundled icon of a hero, item, emblem or spell. An `iconKey` that only a newer pack has gets a fallback. */
+/** The bundled icon of a hero, item, emblem, spell or talent. An `iconKey` from a newer pack gets a fallback. */
 export function GameIcon({kind, iconKey, size, style}) {
     const images = iconImagesByKind[kind];
 
