@@ -24,7 +24,7 @@ export function DetailRow({
             {icon && <Icon name={icon} size={iconSizes.xl} color={iconColor} />}
             {leading}
             <View style={layout.fill}>
-                <View style={layout.row}>
+                <View style={styles.titleRow}>
                     <Text variant="name" style={layout.shrink}>
                         {title}
                     </Text>
@@ -43,5 +43,6 @@ export function DetailRow({
 
 const styles = StyleSheet.create({
     row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 54, paddingVertical: spacing.xs},
+    titleRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm},
     divider: {minHeight: 64, borderBottomWidth: 1, borderBottomColor: colors.divider},
 });

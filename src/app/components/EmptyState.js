@@ -21,5 +21,5 @@ export function EmptyState({illustration, title, description, children}) {
 const styles = StyleSheet.create({
     container: {flexGrow: 1, gap: spacing.xs, padding: spacing.xl},
     title: {maxWidth: '100%'},
-    actions: {width: 208, maxWidth: '100%', marginTop: spacing.md},
+    actions: {minWidth: '66%', maxWidth: '100%', marginTop: spacing.md},
 });
