@@ -43,3 +43,21 @@ test('keeps a restored entry after a reload', async ({page}) => {
 
     await expect(findControl(page, SAVED_ROW)).toBeVisible();
 });
+
+test('keeps a chosen talent after a reload', async ({page}) => {
+    await tapControls(page, SAVED_ROW, 'Tier 2 talent', 'Weapon Master', 'Next', 'Save');
+
+    await reloadPreparations(page);
+    await tapControls(page, SAVED_ROW);
+
+    await expect(findControl(page, 'Tier 2 talent, Weapon Master')).toBeVisible();
+});
+
+test('keeps a starred hero after a reload', async ({page}) => {
+    await tapControls(page, 'My heroes');
+    await page.getByRole('checkbox', {name: 'Angela'}).check();
+
+    await reloadPreparations(page);
+
+    await expect(findControl(page, 'My heroes, 2 heroes')).toContainText('Angela');
+});

@@ -46,7 +46,7 @@ export function listPreparationScenes(t) {
         'preparation-talents': {state: MY_HEROES, taps: [tab, 'Bruno']},
         'preparation-talents-long-names': {state: LONGEST_NAMES, taps: [tab, 'Popol and Kupa']},
         'preparation-talents-incomplete': {
-            taps: [...editorTaps.slice(0, 2), 'Miya', 'Jungle', 'Emblem', getTalentRowName(1), 'Fatal'],
+            taps: [...editorTaps.slice(0, 2), 'Angela', 'Jungle', 'Emblem', getTalentRowName(1), 'Fatal'],
         },
         'preparation-talent-sheet': {state: MY_HEROES, taps: [tab, 'Bruno', getTalentRowName(2)]},
         'preparation-talent-sheet-long-names': {state: MY_HEROES, taps: [tab, 'Estes', getTalentRowName(2)]},

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {GameIcon, Icon, IconLabel, Text, Touchable} from 'app/components';
 import {useLocalization} from 'app/i18n';
 import {useActions, useCatalog} from 'app/store';
-import {colors, gameIconSizes, iconSizes, LANE_ICONS, layout, spacing} from 'app/theme';
+import {colors, gameIconSizes, LANE_ICONS, layout, spacing} from 'app/theme';
 import {getUsableTalentIds} from 'core/preparation';
 import {CaptionedIcon} from './CaptionedIcon';
 import {SwipeToDelete} from './SwipeToDelete';
@@ -34,13 +34,7 @@ export function PreparationRow({preparation, onEdit}) {
                 <GameIcon kind="hero" iconKey={catalog.heroesById.get(heroId).iconKey} size={gameIconSizes.large} />
                 <View style={styles.lines}>
                     <Text variant="name">{getHeroName(heroId)}</Text>
-                    <IconLabel
-                        icon={LANE_ICONS[lane]}
-                        iconSize={iconSizes.sm}
-                        variant="label"
-                        color="ally"
-                        label={t(`lanes.${lane}`)}
-                    />
+                    <IconLabel icon={LANE_ICONS[lane]} variant="label" color="ally" label={t(`lanes.${lane}`)} />
                     {talentsNote && (
                         <Text variant="caption" color="secondary">
                             {talentsNote}

@@ -25,7 +25,7 @@ export function HeroPoolScreen({onBack}) {
             <Text variant="detail" color="secondary" style={layout.shrink}>
                 {t('myHeroes.hint')}
             </Text>
-            <IconLabel icon="bookmark" iconSize={iconSizes.sm} color="muted" label={t('myHeroes.prepared')} />
+            <IconLabel icon="bookmark" color="muted" label={t('picker.marks.bookmark')} />
         </View>
     );
 

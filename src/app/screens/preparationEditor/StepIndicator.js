@@ -1,8 +1,11 @@
 import {StyleSheet, View} from 'react-native';
 import {IconLabel, Touchable} from 'app/components';
 import {useLocalization} from 'app/i18n';
-import {colors, iconSizes, radius, sizes, spacing} from 'app/theme';
+import {colors, radius, sizes, spacing} from 'app/theme';
 import {EDITOR_STEPS} from './editorSteps';
+
+/** The longest label fills a quarter of a 320 dp screen at this scale. */
+const MAX_LABEL_FONT_SCALE = 1.1;
 
 function getStepAppearance(index, currentIndex) {
     if (index < currentIndex) {
@@ -35,7 +38,7 @@ export function StepIndicator({currentStep, lastEnabledStep, onSelectStep}) {
                         <View style={[styles.bar, {backgroundColor: barColor}]} />
                         <IconLabel
                             icon={icon}
-                            iconSize={iconSizes.sm}
+                            maxFontScale={MAX_LABEL_FONT_SCALE}
                             variant="label"
                             color={color}
                             label={t(`preparation.steps.${step}`)}

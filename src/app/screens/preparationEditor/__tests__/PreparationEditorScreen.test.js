@@ -138,6 +138,25 @@ describe('editing', () => {
     });
 });
 
+describe('opening from another screen', () => {
+    it("shows the entry's emblem step from Build", async () => {
+        await renderApp({draft: {allies: ['miya'], allyLanes: ['gold']}, preparations: [MIYA_GOLD]});
+
+        await pressButtons('My hero, Miya', /^Edit/);
+
+        expect(screen.getByRole('radio', {name: 'Assassin'})).toBeChecked();
+    });
+
+    it("asks for the lane from a hero's page", async () => {
+        await renderApp();
+        await pressControl('tab', 'Tier List');
+
+        await pressButtons(/^Khufra, /, 'Add preparation');
+
+        expect(screen.getByText('Choose a lane')).toBeOnTheScreen();
+    });
+});
+
 describe.each([
     ["Android's Back", pressAndroidBack],
     ["the header's Back", () => pressButtons('Back')],
