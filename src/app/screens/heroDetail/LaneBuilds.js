@@ -7,7 +7,7 @@ import {useCatalog, useUsablePreparations} from 'app/store';
 import {LANE_ICONS, spacing} from 'app/theme';
 import {composeBuild} from 'core/build';
 
-export function LaneBuilds({hero, lane, onSelectLane}) {
+export function LaneBuilds({hero, lane, onSelectLane, onOpenItem}) {
     const {t} = useLocalization();
     const catalog = useCatalog();
     const preparations = useUsablePreparations();
@@ -16,14 +16,26 @@ export function LaneBuilds({hero, lane, onSelectLane}) {
 
     return (
         <>
-            <SectionHeader title={t('build.title')} note={t(`laneTitles.${lane}`)} />
-            {segments.length > 1 && <SegmentPicker segments={segments} selectedValue={lane} onSelect={onSelectLane} />}
+            {segments.length > 1 ? (
+                <>
+                    <SectionHeader title={t('hero.builds')} />
+                    <SegmentPicker
+                        segments={segments}
+                        selectedValue={lane}
+                        onSelect={onSelectLane}
+                        style={styles.lanePicker}
+                    />
+                </>
+            ) : (
+                <SectionHeader title={t('build.title')} note={t(`laneTitles.${lane}`)} />
+            )}
             <Loadout build={build} style={styles.loadout} />
-            <BuildItemList build={build} />
+            <BuildItemList build={build} onOpenItem={onOpenItem} />
         </>
     );
 }
 
 const styles = StyleSheet.create({
-    loadout: {marginVertical: spacing.sm},
+    lanePicker: {marginBottom: spacing.sm},
+    loadout: {marginBottom: spacing.xs},
 });

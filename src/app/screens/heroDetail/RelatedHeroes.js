@@ -1,39 +1,66 @@
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {SectionHeader, Text} from 'app/components';
+import {Icon, Text, Touchable} from 'app/components';
 import {HeroCell} from 'app/components/hero';
+import {MatchupPoints} from 'app/components/match';
 import {useLocalization} from 'app/i18n';
 import {useCatalog} from 'app/store';
-import {gameIconSizes, layout, spacing} from 'app/theme';
+import {gameIconSizes, iconSizes, layout, sizes, spacing} from 'app/theme';
+import {SectionNote} from './SectionNote';
 
-export function RelatedHeroes({title, heroIds, onOpenHero}) {
-    const {t} = useLocalization();
+const COLUMN_COUNT = 6;
+
+/** One row of `entries`, each `{heroId, points}`, which expands in place to show all of them. */
+export function RelatedHeroes({title, caption, entries, onOpenHero}) {
+    const {t, formatPoints} = useLocalization();
     const {heroesById} = useCatalog();
+    const [isExpanded, setIsExpanded] = useState(false);
+    const visibleEntries = isExpanded ? entries : entries.slice(0, COLUMN_COUNT);
+    const expandLabel = t('hero.showAll', {heroCount: entries.length});
 
     return (
         <View role="group" aria-label={title}>
-            <SectionHeader title={title} />
+            <View style={[layout.row, styles.header]}>
+                <Text role="heading" variant="heading">
+                    {title}
+                </Text>
+                <View style={layout.fill}>{caption}</View>
+                {entries.length > COLUMN_COUNT && (
+                    <Touchable
+                        aria-label={`${title}, ${expandLabel}`}
+                        aria-expanded={isExpanded}
+                        onPress={() => setIsExpanded(!isExpanded)}
+                        style={[layout.spreadRow, styles.expandButton]}>
+                        <Text variant="label" color="secondary">
+                            {expandLabel}
+                        </Text>
+                        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={iconSizes.md} />
+                    </Touchable>
+                )}
+            </View>
             <View style={[layout.wrap, styles.grid]}>
-                {heroIds.map((heroId) => (
+                {visibleEntries.map(({heroId, points}) => (
                     <HeroCell
                         key={heroId}
                         hero={heroesById.get(heroId)}
                         iconSize={gameIconSizes.card}
+                        detailLabel={points === null ? undefined : formatPoints(points)}
                         onSelect={onOpenHero}
-                        style={styles.cell}
-                    />
+                        style={styles.cell}>
+                        <MatchupPoints points={points} style={styles.points} />
+                    </HeroCell>
                 ))}
-                {heroIds.length === 0 && (
-                    <Text variant="detail" color="muted" style={styles.emptyNote}>
-                        {t('hero.noRelations')}
-                    </Text>
-                )}
             </View>
+            {entries.length === 0 && <SectionNote text={t('hero.noRelations')} />}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    grid: {rowGap: spacing.xs, paddingHorizontal: spacing.sm},
-    cell: {width: 56},
-    emptyNote: {paddingHorizontal: spacing.xs},
+    header: {minHeight: sizes.touchTarget, paddingLeft: spacing.lg, paddingRight: spacing.md},
+    expandButton: {minHeight: sizes.touchTarget, minWidth: sizes.touchTarget},
+    grid: {rowGap: spacing.sm, paddingHorizontal: spacing.sm},
+    // A sixth, rounded down so that six cells never wrap.
+    cell: {width: '16.6%'},
+    points: {marginTop: -spacing.xs},
 });

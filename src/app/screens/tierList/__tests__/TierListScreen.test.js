@@ -1,82 +1,163 @@
-import {screen, within} from '@testing-library/react-native';
-import {createDraft} from 'test/factories';
+import {Keyboard} from 'react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
+import {createPack, createVersion1Pack, HERO_OPTIONS} from 'test/factories';
 import {pressButtons, pressControl, renderApp, runAndSettle} from 'test/renderApp';
 
-let store;
+const ALICE = {id: 'alice', roles: ['tank', 'mage'], lanes: ['exp'], tiersByBand: {low: 'S'}, winRate: 53};
+const PACK_OPTIONS = {heroes: [...HERO_OPTIONS, {...ALICE, patchChange: 'nerfed'}]};
 
-beforeEach(async () => {
-    ({store} = await renderApp());
-    await pressControl('tab', 'Tier List');
-});
-
-function getFirstRow() {
-    return screen.getAllByRole('button', {name: /, Tier /})[0];
+async function openTierList(options) {
+    await renderApp({pack: createPack(PACK_OPTIONS), ...options});
+    await pressControl('tab', /Tier/);
 }
 
-it('lists the best tier first, with one decimal', () => {
-    expect(getFirstRow()).toHaveAccessibleName('Khufra, Tier S, Win 52.3%, Pick 1.0%, Ban 1.0%, Tank');
+function getRows() {
+    return screen.queryAllByRole('button', {name: /, Tier /});
+}
+
+function getRowNames() {
+    return getRows().map((row) => row.props.accessibilityLabel.split(',')[0]);
+}
+
+function typeQuery(query) {
+    return runAndSettle(() => fireEvent.changeText(screen.getByLabelText('Search heroes'), query));
+}
+
+function submitQuery() {
+    return runAndSettle(() => fireEvent(screen.getByLabelText('Search heroes'), 'submitEditing'));
+}
+
+async function selectLane(laneName) {
+    await pressButtons(/^Lane, /);
+    await pressControl('radio', laneName);
+}
+
+describe('the Tier List', () => {
+    beforeEach(() => openTierList());
+
+    it('lists the best tier first, with one decimal', () => {
+        expect(getRows()[0]).toHaveAccessibleName('Khufra, Tier S, Win 52.3%, Pick 1.0%, Ban 1.0%, Tank');
+    });
+
+    it('dates the data with its patch', () => {
+        expect(screen.getByText('Data as of 4 Jan 2027 Patch 1.2.3')).toBeOnTheScreen();
+    });
+
+    it('shows both roles of a hero', () => {
+        expect(screen.getByText('Tank · Mage')).toBeOnTheScreen();
+    });
+
+    it('marks a hero that the patch changed', () => {
+        expect(screen.getByRole('button', {name: /^Alice, .*, Nerfed$/})).toBeOnTheScreen();
+    });
+
+    it('explains the patch marks', () => {
+        expect(screen.getByText('This patch:')).toBeOnTheScreen();
+    });
+
+    it('sorts by a rate', async () => {
+        await pressButtons('Sort by Win');
+
+        expect(getRowNames()[0]).toBe('Ling');
+    });
+
+    it('reverses the sort on a second tap', async () => {
+        await pressButtons('Sort by Win', 'Sort by Win, highest first');
+
+        expect(getRowNames()[0]).toBe('Layla');
+    });
+
+    it('filters by role', async () => {
+        await pressControl('tab', 'Mage');
+
+        expect(getRowNames()).toEqual(['Alice', 'Kagura', 'Valir']);
+    });
+
+    it('filters by lane', async () => {
+        await selectLane('Jungle');
+
+        expect(getRowNames()).toEqual(['Fanny', 'Ling']);
+    });
+
+    it('closes the lane sheet after a choice', async () => {
+        await selectLane('Jungle');
+
+        expect(screen.queryByRole('radio', {name: 'All lanes'})).toBeNull();
+    });
+
+    it('searches within the selected lane', async () => {
+        await selectLane('Jungle');
+
+        await typeQuery('l');
+
+        expect(getRowNames()).toEqual(['Ling']);
+    });
+
+    it('opens the best match on submit', async () => {
+        await typeQuery('fani');
+
+        await submitQuery();
+
+        expect(screen.getByRole('heading', {name: 'Fanny'})).toBeOnTheScreen();
+    });
+
+    it('opens no hero on submitting punctuation', async () => {
+        await typeQuery('.');
+
+        await submitQuery();
+
+        expect(screen.queryByRole('heading', {name: 'Hero'})).toBeNull();
+    });
+
+    it.each([/^Khufra, /, 'Lane, All lanes'])('closes the keyboard on a tap of %s', async (buttonName) => {
+        const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+        await pressButtons(buttonName);
+
+        expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+    });
+
+    it('widens a search without results to all heroes', async () => {
+        await selectLane('Roam');
+        await typeQuery('fanny');
+
+        await pressButtons('Search all heroes');
+
+        expect(getRowNames()).toEqual(['Fanny']);
+    });
+
+    it('clears filters that no hero passes', async () => {
+        await selectLane('Gold');
+        await pressControl('tab', 'Support');
+
+        await pressButtons('Show all heroes');
+
+        expect(getRowNames()[0]).toBe('Khufra');
+    });
+
+    it('ranks by the selected rank band', async () => {
+        await pressControl('radio', 'Epic');
+
+        expect(getRowNames()[0]).toBe('Alice');
+    });
+
+    it('shares its rank band with Draft', async () => {
+        await pressControl('radio', 'Epic');
+
+        await pressControl('tab', 'Draft');
+
+        expect(screen.getByRole('button', {name: 'Your rank, Low, Epic'})).toBeOnTheScreen();
+    });
 });
 
 it('uses a decimal comma in Indonesian', async () => {
-    await runAndSettle(() => store.actions.updateSettings({languageOverride: 'id'}));
+    await openTierList({settings: {languageOverride: 'id'}});
 
     expect(screen.getByText('52,3%')).toBeOnTheScreen();
 });
 
-it('dates the data with its patch', () => {
-    expect(screen.getByText('Data as of 4 Jan 2027 Patch 1.2.3')).toBeOnTheScreen();
-});
+it('has no patch legend on a 1.0.0 pack', async () => {
+    await openTierList({pack: createVersion1Pack(PACK_OPTIONS)});
 
-it('sorts by a rate', async () => {
-    await pressButtons('Sort by Win');
-
-    expect(getFirstRow()).toHaveAccessibleName(/^Ling/);
-});
-
-it('reverses the sort on a second tap', async () => {
-    await pressButtons('Sort by Win', 'Sort by Win, highest first');
-
-    expect(getFirstRow()).toHaveAccessibleName(/^Layla/);
-});
-
-it('filters by role', async () => {
-    await pressControl('tab', 'Support');
-
-    expect(getFirstRow()).toHaveAccessibleName(/^Estes/);
-});
-
-it('shares its rank band with Draft', async () => {
-    await pressControl('radio', 'Epic');
-
-    await pressControl('tab', 'Draft');
-
-    expect(screen.getByRole('button', {name: 'Your rank, Low, Epic'})).toBeOnTheScreen();
-});
-
-describe('a hero opened from a row', () => {
-    beforeEach(() => pressButtons(/^Khufra, Tier/));
-
-    it.each([
-        ['Beats', 'Fanny'],
-        ['Weak to', 'Valir'],
-        ['Pairs with', 'Kagura'],
-    ])('lists "%s" %s', (sectionName, heroName) => {
-        expect(within(screen.getByLabelText(sectionName)).getByText(heroName)).toBeOnTheScreen();
-    });
-
-    it('charts the four rank bands', () => {
-        expect(screen.getAllByText('52.3%')).toHaveLength(4);
-    });
-
-    it('starts a Preparation at the lane step', async () => {
-        await pressButtons('Add preparation');
-
-        expect(screen.getByRole('radio', {name: 'Roam'})).toBeChecked();
-    });
-
-    it('leaves the draft unchanged when a related hero is opened', async () => {
-        await pressButtons('Fanny');
-
-        expect(store.getState().draft).toEqual(createDraft());
-    });
+    expect(screen.queryByText('This patch:')).toBeNull();
 });

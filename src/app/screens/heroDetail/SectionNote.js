@@ -1,0 +1,16 @@
+import {StyleSheet} from 'react-native';
+import {Text} from 'app/components';
+import {spacing} from 'app/theme';
+
+/** The line that stands in for a section's empty list. */
+export function SectionNote({text}) {
+    return (
+        <Text variant="detail" color="muted" style={styles.note}>
+            {text}
+        </Text>
+    );
+}
+
+const styles = StyleSheet.create({
+    note: {paddingHorizontal: spacing.lg, paddingBottom: spacing.sm},
+});
