@@ -6,6 +6,8 @@ export function listOverlayScenes(t) {
     return {
         'overlay-not-started': {taps: [overlay]},
         'overlay-running': {state: createTrialState(5.6), taps: [overlay, t('overlay.start')]},
+        'overlay-last-minutes': {state: createTrialState(23.8), taps: [overlay, t('overlay.start')]},
+        'overlay-locked': {state: createTrialState(25), taps: [overlay, t('overlay.start')]},
         'overlay-ad-failed': {
             state: createTrialState(25),
             controls: {'Ad outcome': 'failed'},

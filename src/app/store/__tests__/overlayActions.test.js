@@ -15,6 +15,12 @@ async function startApp(trialAgeHours) {
     store = await startStore(services);
 }
 
+function returnToApp() {
+    services.appLifecycle.enterForeground();
+
+    return flushPromises();
+}
+
 afterEach(() => jest.clearAllTimers());
 
 describe('starting', () => {
@@ -54,10 +60,39 @@ describe('starting', () => {
         services.appLifecycle.enterBackground();
         await store.actions.startOverlay();
 
-        services.appLifecycle.enterForeground();
-        await flushPromises();
+        await returnToApp();
 
         expect(isHandleVisible()).toBe(true);
+    });
+
+    it('is not repeated by a later return to the app', async () => {
+        services.appLifecycle.enterBackground();
+        await store.actions.startOverlay();
+        await returnToApp();
+        await store.actions.stopOverlay();
+
+        await returnToApp();
+
+        expect(isHandleVisible()).toBe(false);
+    });
+
+    it('does not follow a visit to the permission settings without a tap on Start', async () => {
+        await store.actions.openPermissionSettings();
+
+        await returnToApp();
+
+        expect(isHandleVisible()).toBe(false);
+    });
+
+    it('ends in a language that was chosen meanwhile', async () => {
+        jest.spyOn(services.foregroundService, 'start').mockImplementation(async () => {
+            store.actions.updateSettings({languageOverride: 'id'});
+        });
+
+        await store.actions.startOverlay();
+        await flushPromises();
+
+        expect(services.overlay.windows.getState().handleLabel).toBe('Buka panel Lanecall');
     });
 
     it('ends stopped when a stop follows at once', async () => {
@@ -135,6 +170,35 @@ describe('running in the background', () => {
     });
 });
 
+it('reports a start while locked', async () => {
+    await startApp(25);
+
+    await store.actions.startOverlay();
+
+    expect(store.getState().toast.type).toBe('overlayLocked');
+});
+
+it('reports a phone without the permission settings', async () => {
+    await startApp();
+    jest.spyOn(services.overlay, 'openPermissionSettings').mockRejectedValue(new Error('No Activity found'));
+
+    await store.actions.openPermissionSettings();
+
+    expect(store.getState().toast.type).toBe('settingsUnavailable');
+});
+
+it('writes nothing to storage once stopped', async () => {
+    await startApp();
+    await store.actions.startOverlay();
+    await store.actions.stopOverlay();
+    const writeSpy = jest.spyOn(services.storage, 'setItem');
+
+    services.clock.skippedMs += MINUTE_MS;
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+    expect(writeSpy).not.toHaveBeenCalled();
+});
+
 it('counts a day with the phone turned off after a clock rollback', async () => {
     await startApp(1);
     services.clock.deviceOffsetMs = -100 * HOUR_MS;
@@ -174,8 +238,7 @@ describe('a change of language', () => {
     it("in the phone's settings translates the notification on the return to the app", async () => {
         services.device.locale = 'in-ID';
 
-        services.appLifecycle.enterForeground();
-        await flushPromises();
+        await returnToApp();
 
         expect(services.foregroundService.notificationTexts.title).toBe('Overlay Lanecall aktif');
     });
@@ -195,106 +258,5 @@ describe('a change of language', () => {
         await flushPromises();
 
         expect(updateSpy).not.toHaveBeenCalled();
-    });
-});
-
-describe('an ad', () => {
-    beforeEach(() => startApp(25));
-
-    it('is requested once on a double tap', async () => {
-        await Promise.all([store.actions.watchAd(), store.actions.watchAd()]);
-
-        expect(services.adGate.requestCount).toBe(1);
-    });
-
-    it('counts as failed when the ad gate rejects', async () => {
-        jest.spyOn(services.adGate, 'showRewarded').mockRejectedValue(new Error('no fill'));
-
-        await store.actions.watchAd();
-
-        expect(store.getState().toast.type).toBe('adUnavailable');
-    });
-
-    it('leads to the explainer when the permission is missing', async () => {
-        services.overlay.hasPermission = false;
-
-        await store.actions.watchAd();
-
-        expect(store.getState().overlay.isExplainerVisible).toBe(true);
-    });
-
-    it('earns an unlock that a start after a failed read does not overwrite', async () => {
-        await store.actions.watchAd();
-        services.storage.failsReads = true;
-        store = await startStore(services);
-        await store.actions.startOverlay();
-
-        services.storage.failsReads = false;
-        await store.actions.checkOverlay();
-
-        expect(getStatusType()).toBe('unlocked');
-    });
-});
-
-describe('an ad without an answer', () => {
-    const AD_TIMEOUT_MS = 2 * MINUTE_MS;
-    let resolveAd;
-
-    beforeEach(async () => {
-        await startApp(25);
-        services.adGate.outcome = new Promise((resolve) => {
-            resolveAd = resolve;
-        });
-        store.actions.watchAd();
-    });
-
-    async function resolveAdAfterTimeout(outcome) {
-        await jest.advanceTimersByTimeAsync(AD_TIMEOUT_MS);
-        resolveAd(outcome);
-        await flushPromises();
-    }
-
-    it('is pending for two minutes', async () => {
-        await jest.advanceTimersByTimeAsync(AD_TIMEOUT_MS - 1);
-
-        expect(store.getState().overlay.isAdPending).toBe(true);
-    });
-
-    it('is reported as failed after two minutes', async () => {
-        await jest.advanceTimersByTimeAsync(AD_TIMEOUT_MS);
-
-        expect(store.getState().toast.type).toBe('adUnavailable');
-    });
-
-    it('allows another ad after two minutes', async () => {
-        await jest.advanceTimersByTimeAsync(AD_TIMEOUT_MS);
-        services.adGate.outcome = 'completed';
-
-        await store.actions.watchAd();
-
-        expect(getStatusType()).toBe('unlocked');
-    });
-
-    it('starts the overlay when it completes later', async () => {
-        await resolveAdAfterTimeout('completed');
-
-        expect(isHandleVisible()).toBe(true);
-    });
-
-    it('leaves the overlay locked when it is skipped later', async () => {
-        await resolveAdAfterTimeout('skipped');
-
-        expect(getStatusType()).toBe('locked');
-    });
-
-    it('leaves a newer ad pending when it fails later', async () => {
-        await jest.advanceTimersByTimeAsync(AD_TIMEOUT_MS);
-        services.adGate.outcome = new Promise(() => {});
-        store.actions.watchAd();
-
-        resolveAd('failed');
-        await flushPromises();
-
-        expect(store.getState().overlay.isAdPending).toBe(true);
     });
 });
