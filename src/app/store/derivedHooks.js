@@ -1,7 +1,6 @@
 import {composeBuild} from 'core/build';
 import {getAccessStatus} from 'core/overlayAccess';
 import {listUsablePreparations} from 'core/preparation';
-import {suggestBans, suggestPicks} from 'core/suggestions';
 import {useAppState, useCatalog, useDraftContext} from './storeHooks';
 
 export function useUsablePreparations() {
@@ -20,18 +19,6 @@ export function useMyBuild() {
     const enemyIds = draft.enemies;
 
     return heroId === null ? null : composeBuild({catalog, heroId, lane, enemyIds, preparations});
-}
-
-export function usePickSuggestions({lane, isMyHeroesOnly = false}) {
-    const draftContext = useDraftContext();
-    const preparations = useUsablePreparations();
-    const candidateHeroIds = isMyHeroesOnly ? preparations.map(({heroId}) => heroId) : undefined;
-
-    return suggestPicks({...draftContext, lane, candidateHeroIds});
-}
-
-export function useBanSuggestions() {
-    return suggestBans(useDraftContext());
 }
 
 export function useAccessStatus() {

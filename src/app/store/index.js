@@ -1,10 +1,4 @@
 export {createAppStore} from './createAppStore';
-export {
-    useAccessStatus,
-    useBanSuggestions,
-    useMyBuild,
-    usePickSuggestions,
-    useUsablePreparations,
-} from './derivedHooks';
+export {useAccessStatus, useMyBuild, useUsablePreparations} from './derivedHooks';
 export {StoreProvider} from './StoreProvider';
 export {useActions, useAppState, useCatalog, useDraft, useDraftContext, useMySlot, useRankBand} from './storeHooks';
