@@ -1,6 +1,5 @@
 import {findBuildRow, getBuildKey} from '../content/buildRows';
 import {ContentError} from '../content/ContentError';
-import {formatList} from './formatList';
 import {listCombinations} from './listCombinations';
 
 /** Returns the distinct values of `field`, by their summed share. The most played combination wins a tie. */
@@ -37,8 +36,10 @@ export function deriveLoadouts(source, {builds, loadouts}) {
 
     const missingKeys = unmeasuredBuilds.filter((build) => !findBuildRow(loadouts, build)).map(getBuildKey);
     if (missingKeys.length > 0) {
-        const title = 'statistics.json has no loadout yet for these builds; add their rows to measured/loadouts.csv';
-        throw new ContentError(source.location, formatList(title, missingKeys));
+        throw new ContentError(
+            source.location,
+            `statistics.json has no loadout for ${missingKeys.join(', ')}; add a row for each to measured/loadouts.csv`,
+        );
     }
 
     return {

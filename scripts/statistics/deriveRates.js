@@ -1,7 +1,6 @@
 import {RANK_BANDS} from 'core/content';
 import {HOUR_MS} from 'core/time';
 import {ContentError} from '../content/ContentError';
-import {formatList} from './formatList';
 
 const SOURCE_RANKS = {low: 'epic', mid: 'legend', high: 'mythic', top: 'honor'};
 
@@ -44,40 +43,44 @@ function getWindowRates({winRate, pickRate, banRate}) {
 
 function findTrendError(trend, endDate) {
     if (!trend) {
-        return 'has no trend';
+        return 'no trend';
     }
     if (!Object.values(getWindowRates(trend)).every(Number.isFinite)) {
-        return `has no figure for the last ${WINDOW_DAYS} days`;
+        return `no figure for the last ${WINDOW_DAYS} days`;
     }
     if (getEndDate(trend) < addDays(endDate, -MAX_LAG_DAYS)) {
-        return `has a trend that ends on ${getEndDate(trend)}, not on ${endDate}`;
+        return `ends on ${getEndDate(trend)}, not on ${endDate}`;
     }
 
     return null;
 }
 
 /**
- * Returns the rows of rates.csv. A missing rate never keeps its old value, since a tier compares heroes in one week.
+ * Returns the ranks in which each hero lacks a rate. An old rate is no substitute: a tier compares heroes in one week.
  *
- * @throws {ContentError} Lists every missing rate.
+ * @returns {import('./formatSections').Entry[]}
  */
-export function deriveRates(source, {heroes}) {
+export function listMissingRates(source, {heroes}) {
     const {endDate} = getRateWindow(source);
-    const cells = heroes.flatMap(({id: heroId}) =>
-        RANK_BANDS.map((rankBand) => {
-            const trend = source.evolution.trends[heroId]?.[SOURCE_RANKS[rankBand]];
 
-            return {heroId, rankBand, trend, error: findTrendError(trend, endDate)};
-        }),
+    return heroes.map(({id}) => {
+        const rankErrors = Object.values(SOURCE_RANKS).flatMap((rank) => {
+            const error = findTrendError(source.evolution.trends[id]?.[rank], endDate);
+
+            return error ? [`${rank} (${error})`] : [];
+        });
+
+        return [id, rankErrors];
+    });
+}
+
+/** Returns the rows of rates.csv. Requires that listMissingRates finds none. */
+export function deriveRates(source, {heroes}) {
+    return heroes.flatMap(({id: heroId}) =>
+        RANK_BANDS.map((rankBand) => ({
+            heroId,
+            rankBand,
+            ...getWindowRates(source.evolution.trends[heroId][SOURCE_RANKS[rankBand]]),
+        })),
     );
-
-    const errors = cells
-        .filter((cell) => cell.error)
-        .map(({heroId, rankBand, error}) => `"${heroId}" in rank "${SOURCE_RANKS[rankBand]}" ${error}`);
-    if (errors.length > 0) {
-        const title = 'missing rates in evolution.json; import a later commit, or remove a hero that left the game';
-        throw new ContentError(source.location, formatList(title, errors));
-    }
-
-    return cells.map(({heroId, rankBand, trend}) => ({heroId, rankBand, ...getWindowRates(trend)}));
 }

@@ -4,9 +4,10 @@ import {compileTierRows} from '../content/compileTierRows';
 import {listMeasuredSchemas} from '../content/measuredTables';
 import {getCurrentPatch} from './derivePatchChanges';
 import {getRateWindow} from './deriveRates';
-import {formatList} from './formatList';
+import {formatSections} from './formatSections';
 import {isTableUnchanged} from './formatTables';
 import {listCombinations} from './listCombinations';
+import {listSourceLanes} from './listMissingRows';
 
 const LOADOUT_LABELS = {
     emblemId: 'emblem',
@@ -17,13 +18,13 @@ const LOADOUT_LABELS = {
     secondSpellId: 'second spell',
 };
 
-/** Returns the line "subject: label old → new, ..." for the `comparisons` whose values differ, or null for none. */
+/** Returns the entry of `subject`, with "label old → new" for each of `comparisons` whose values differ. */
 function describeChanges(subject, comparisons) {
     const changes = comparisons
         .filter(({oldValue, newValue}) => oldValue !== newValue)
         .map(({label, oldValue = 'none', newValue = 'none'}) => `${label} ${oldValue} → ${newValue}`);
 
-    return changes.length > 0 ? `${subject}: ${changes.join(', ')}` : null;
+    return [subject, changes];
 }
 
 function findTier(tierRows, heroId, rankBand) {
@@ -67,23 +68,19 @@ function listMissingCoreItems({source, tables}) {
         const coreItemIds = listCombinations(source, build)[0]?.itemIds ?? [];
         const missingIds = coreItemIds.filter((itemId) => isFinalItem(itemId) && !build.itemIds.includes(itemId));
 
-        return missingIds.length > 0 ? `${getBuildKey(build)}: ${missingIds.join(', ')}` : null;
+        return [getBuildKey(build), missingIds];
     });
 }
 
 function listDroppedLanes({source, tables}) {
-    const isListed = ({heroId, lane}) =>
-        source.heroes.some((hero) => hero.slug === heroId && hero.lanes.some((name) => name.toLowerCase() === lane));
-
-    return tables.builds.filter((build) => !isListed(build)).map(getBuildKey);
+    return tables.heroes.map(({id, lanes}) => [
+        id,
+        lanes.filter((lane) => !listSourceLanes(source, id).includes(lane)),
+    ]);
 }
 
 function listKeptValues({tables, derivedTables}) {
-    return listMeasuredSchemas(tables).map(({name, fileName}) => {
-        const {unmeasuredKeys} = derivedTables[name];
-
-        return unmeasuredKeys.length > 0 ? `${fileName}: ${unmeasuredKeys.join(', ')}` : null;
-    });
+    return listMeasuredSchemas(tables).map(({name, fileName}) => [fileName, derivedTables[name].unmeasuredKeys]);
 }
 
 function formatSummary({source, tables, updatedTables}) {
@@ -116,16 +113,13 @@ function formatSummary({source, tables, updatedTables}) {
  *     tables before the import, and `updatedTables` those after it.
  */
 export function formatReport(result) {
-    const sections = [
+    const sectionTexts = formatSections([
         ['Tier moves', listTierMoves(result)],
         ['Changed loadouts', listLoadoutChanges(result)],
         ['Items of the most played core that builds.csv lacks', listMissingCoreItems(result)],
         ['Lanes that the source no longer lists', listDroppedLanes(result)],
         ['Missing in the source, so any old value is kept', listKeptValues(result)],
-    ];
-    const sectionTexts = sections
-        .filter(([, lines]) => lines.some(Boolean))
-        .map(([title, lines]) => formatList(title, lines.filter(Boolean)));
+    ]);
 
     return [...sectionTexts, formatSummary(result)].join('\n\n');
 }

@@ -25,7 +25,7 @@ describe.each([
         cause: 'a new hero',
         arrange: () =>
             fixture.source.heroes.push({slug: 'knight', name: 'Knight', lanes: ['Exp', 'Roam'], released: true}),
-        expectedMessage: /hero "knight": a row in heroes\.csv, .* one per lane \(exp, roam\) in builds\.csv/,
+        expectedMessage: 'hero "knight": heroes.csv, builds.csv (exp), builds.csv (roam), signature-reasons.csv',
     },
     {
         cause: 'a new hero that only the statistics have',
@@ -35,7 +35,7 @@ describe.each([
     {
         cause: 'a new lane',
         arrange: () => fixture.source.heroes[0].lanes.push('Mid'),
-        expectedMessage: 'lane "mid" of "archer": the lane in heroes.csv, and a row in builds.csv',
+        expectedMessage: 'lane "mid" of "archer": heroes.csv (column "lanes"), builds.csv',
     },
     {
         cause: 'a new lane that only the statistics have',
@@ -45,37 +45,37 @@ describe.each([
     {
         cause: 'a new item',
         arrange: () => getCombination().items.push("Giant's Spear"),
-        expectedMessage: 'item "giants-spear": a row in items.csv, recipes.csv and icons/equipment.csv',
+        expectedMessage: 'item "giants-spear": items.csv, recipes.csv, icons/equipment.csv',
     },
     {
         cause: 'two new talents',
         arrange: () => (getCombination().talents = ['Haste', 'Weapons Master', 'Last Stand']),
-        expectedMessage: /talent "haste": a row in talents\.csv .*\n {2}talent "last-stand"/,
+        expectedMessage: /talent "haste": talents\.csv.*\n {2}talent "last-stand"/,
     },
     {
         cause: 'a new emblem',
         arrange: () => (getCombination().emblem = 'Scout'),
-        expectedMessage: 'emblem "scout": a row in emblems.csv',
+        expectedMessage: 'emblem "scout": emblems.csv',
     },
     {
         cause: 'a new spell',
         arrange: () => (getCombination().spell = 'Blink'),
-        expectedMessage: 'spell "blink": a row in spells.csv',
+        expectedMessage: 'spell "blink": spells.csv',
     },
     {
         cause: 'an absent trend',
         arrange: () => delete getTrends().priest.honor,
-        expectedMessage: /missing rates.*\n {2}"priest" in rank "honor" has no trend/,
+        expectedMessage: /Missing rates.*\n {2}priest: honor \(no trend\)/,
     },
     {
         cause: 'a null rate',
         arrange: () => (getTrends().priest.epic.banRate[3] = null),
-        expectedMessage: '"priest" in rank "epic" has no figure for the last 7 days',
+        expectedMessage: 'priest: epic (no figure for the last 7 days)',
     },
     {
         cause: 'a trend that is two days behind the others',
         arrange: () => (getTrends().priest.epic.start = '2026-12-30'),
-        expectedMessage: '"priest" in rank "epic" has a trend that ends on 2027-01-08, not on 2027-01-10',
+        expectedMessage: 'priest: epic (ends on 2027-01-08, not on 2027-01-10)',
     },
     {
         cause: 'no trend at all',
@@ -118,7 +118,7 @@ describe.each([
             delete fixture.source.statistics.builds.priest;
             fixture.editTable('measured/loadouts.csv', /priest.*/, '');
         },
-        expectedMessage: 'add their rows to measured/loadouts.csv:\n  priest/jungle',
+        expectedMessage: 'no loadout for priest/jungle; add a row for each to measured/loadouts.csv',
     },
     {
         cause: 'a curated table that the generator refuses',

@@ -53,8 +53,9 @@ it('does not list a component of a measured core', () => {
 
 it('lists a lane that the source dropped', () => {
     fixture.source.heroes[0].lanes = [];
+    delete fixture.source.statistics.builds.archer;
 
-    expect(fixture.runImport()).toContain('Lanes that the source no longer lists:\n  archer/gold\n');
+    expect(fixture.runImport()).toContain('Lanes that the source no longer lists:\n  archer: gold\n');
 });
 
 it('lists the cells that kept their old value', () => {
