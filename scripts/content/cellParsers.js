@@ -7,6 +7,7 @@ import {convertToCamelCase, convertToKebabCase} from './convertCase';
  */
 
 const LIST_SEPARATOR = '|';
+const THOUSANDS_SEPARATOR_PATTERN = /(?<=^[1-9]\d{0,2})[., ](?=\d{3}\b)/;
 
 // What a failed formula or an export writes in place of a value: #N/A, #REF!, #DIV/0!, ####, Err:502, NULL, a dash.
 const PLACEHOLDER_PATTERN = /^(#\S*|Err:\d+|n\/?a|null|nan|[-–—]+)$/i;
@@ -48,13 +49,16 @@ export function parseBoolean(cell) {
     return /^(yes|true)$/i.test(cell);
 }
 
+/** Reads a point or a comma as the decimal mark, and returns NaN for any other text than a number. */
+function convertToNumber(cell) {
+    return /^[+-]?(\d*[.,])?\d+(e[+-]?\d+)?$/i.test(cell) ? Number(cell.replace(',', '.')) : NaN;
+}
+
 /** Accepts thousands separators ("2,050") and zero decimals ("2050.00"), if only one reading is within the range. */
 export function createIntegerParser(minimum, maximum) {
     return (cell) => {
-        const values = [/^(\d+)([.,]0+)?$/, /^(\d{1,3}([., ]\d{3})+)([.,]00?)?$/]
-            .filter((pattern) => pattern.test(cell))
-            .map((pattern) => Number(cell.match(pattern)[1].replace(/\D/g, '')))
-            .filter((value) => value >= minimum && value <= maximum);
+        const readings = new Set([cell, cell.replace(THOUSANDS_SEPARATOR_PATTERN, '')].map(convertToNumber));
+        const values = [...readings].filter((value) => Number.isInteger(value) && value >= minimum && value <= maximum);
         if (values.length !== 1) {
             throw new Error(`expected an integer from ${minimum} to ${maximum}, got "${cell}"`);
         }
@@ -63,13 +67,14 @@ export function createIntegerParser(minimum, maximum) {
     };
 }
 
-/** Reads a number below 1,000, whose point or comma is therefore a decimal mark, and rounds it to two decimals. */
-export function parseDecimal(cell) {
-    if (!/^[+-]?(\d{1,3}|\d{0,3}[.,]\d+)$/.test(cell)) {
-        throw new Error(`expected a number such as 49.19, got "${cell}"`);
+/** Reads a number that is too small for a thousands separator, and rounds it to two decimals. */
+function parseDecimal(cell) {
+    const value = convertToNumber(cell);
+    if (!Number.isFinite(value)) {
+        throw new Error(`expected a number, got "${cell}"`);
     }
 
-    return Number(Number(cell.replace(',', '.')).toFixed(2));
+    return Number(value.toFixed(2));
 }
 
 /** Reads a percentage or percentage points, with or without the sign. */

@@ -8,13 +8,15 @@ export const METADATA_FILE_NAME = 'pack.csv';
 
 const MAX_VERSION = 2147483647;
 
-// The pattern refuses a patch that a spreadsheet converted to a date (02.02.2038) or a time (2.02.38).
+// A spreadsheet can convert the patch 2.2.38 to a date (2/2/2038) or a time (2:02:38, 2.02.38).
+const DATE_OR_TIME_PATTERN = /[/:]|\d{4}|\b0\d/;
+
 function parseGamePatch(cell) {
-    if (!/^[1-9]\d?\.(0|[1-9]\d?)\.\d{1,3}[a-z]?$/i.test(cell)) {
+    if (DATE_OR_TIME_PATTERN.test(cell)) {
         throw new Error(`expected a patch such as 2.2.38a, got "${cell}"; format the cell as text`);
     }
 
-    return cell.toLowerCase();
+    return parseText(cell);
 }
 
 function checkMetadata({publishedAt, statisticsDate, jungleSpellId, defaultSpellId, location}) {

@@ -12,11 +12,14 @@ import {
 } from '../cellParsers';
 
 describe('numbers', () => {
-    it.each(['49.19', '49,19', '49.19%', '49,19 %', '+49.19', '49.190', '49.189999'])('reads "%s" as 49.19', (cell) => {
-        expect(parsePercentage(cell)).toBe(49.19);
-    });
+    it.each(['49.19', '49,19', '49.19%', '49,19 %', '+49.19', '49.190', '49.189999', '4.919E+01'])(
+        'reads "%s" as 49.19',
+        (cell) => {
+            expect(parsePercentage(cell)).toBe(49.19);
+        },
+    );
 
-    it.each(['', '%', '1e2', '52.3.1', '1,234.5', '#N/A'])('rejects "%s" as a percentage', (cell) => {
+    it.each(['', '%', '0x10', '52.3.1', '1,234.5', '#N/A'])('rejects "%s" as a percentage', (cell) => {
         expect(() => parsePercentage(cell)).toThrow('expected a number');
     });
 
@@ -24,11 +27,14 @@ describe('numbers', () => {
         expect(() => createNumberParser(0, 1)(cell)).toThrow('expected a number');
     });
 
-    it.each(['2000', '2,000', '2.000', '2 000', '2000.00', '2,000.00'])('reads "%s" as the price 2000', (cell) => {
-        expect(createIntegerParser(10, 9999)(cell)).toBe(2000);
-    });
+    it.each(['2000', '2,000', '2.000', '2 000', '2000.00', '2,000.00', '2.0E+03'])(
+        'reads "%s" as the price 2000',
+        (cell) => {
+            expect(createIntegerParser(10, 9999)(cell)).toBe(2000);
+        },
+    );
 
-    it.each(['', '9', '10000', '20.5', '20,50'])('rejects "%s" as an integer from 10 to 9999', (cell) => {
+    it.each(['', '9', '10000', '20.5', '20,50', '0.250'])('rejects "%s" as an integer from 10 to 9999', (cell) => {
         expect(() => createIntegerParser(10, 9999)(cell)).toThrow('expected an integer from 10 to 9999');
     });
 

@@ -9,7 +9,8 @@ const INVALID_EDITS = {
     'pack.csv': [
         ['row 2: statistics_date 2027-01-09 is after published_at 2027-01-08', '2026-12-30', '2027-01-09'],
         ['row 2: default_spell_id "retribution" equals jungle_spell_id', 'flicker', 'retribution'],
-        ['row 2: column "game_patch": expected a patch such as 2.2.38a', '1.0.0', '01.01.2000'],
+        ['row 2: column "game_patch": expected a patch such as 2.2.38a', '1.0.0', '2.2.2038'],
+        ['row 2: column "game_patch": expected a patch such as 2.2.38a, got "2.02.38"', '1.0.0', '2.02.38'],
         ['row 3: expected only one row', '\n7', '\n6,2027-01-01,2026-12-01,1.0.0,retribution,flicker\n7'],
     ],
     'heroes.csv': [
