@@ -53,12 +53,12 @@ export function HeroSearch({header, likelySection, slotGroupsByHeroId, getCellPr
         );
     }
 
-    function renderLikelySection() {
-        const likelyHeroes = likelySection.heroes.filter((hero) => matchesRole(hero, role)).slice(0, COLUMN_COUNT);
+    function renderLikelySection({heroes: rankedHeroes, note}) {
+        const likelyHeroes = rankedHeroes.filter((hero) => matchesRole(hero, role)).slice(0, COLUMN_COUNT);
 
         return (
             <>
-                <SectionHeader title={t('picker.likely')} note={likelySection.note} />
+                <SectionHeader title={t('picker.likely')} note={note} />
                 <View role="group" aria-label={t('picker.likely')} style={styles.row}>
                     {likelyHeroes.map(renderCell)}
                 </View>
@@ -88,7 +88,7 @@ export function HeroSearch({header, likelySection, slotGroupsByHeroId, getCellPr
                 ListHeaderComponent={
                     <View style={styles.listHeader}>
                         {isQueryBlank(query) && header}
-                        {isQueryBlank(query) && likelySection && renderLikelySection()}
+                        {isQueryBlank(query) && likelySection && renderLikelySection(likelySection)}
                     </View>
                 }
                 ListEmptyComponent={<NoSearchResults filters={filters} onUpdateFilters={updateFilters} />}
