@@ -97,6 +97,14 @@ it('prefers a bundled pack that is newer than the cache', async () => {
     expect(getPackVersion(await startStore(connectServices('not-modified'), createPack({version: 5})))).toBe(5);
 });
 
+it('prefers the bundled pack to a cache of the same version', async () => {
+    const bundledPack = createPack({version: 2});
+
+    const store = await startStore(connectServices('not-modified'), bundledPack);
+
+    expect(store.getState().catalog.pack).toBe(bundledPack);
+});
+
 it('records the check time after a 304', async () => {
     const services = connectServices('not-modified');
 

@@ -82,3 +82,28 @@ it('does not report a failed write of a clock reading', async () => {
 
     expect(getToastType()).toBeUndefined();
 });
+
+it('stores an Undo of a change whose write completed after its timeout', async () => {
+    const {setItem} = services.storage;
+    jest.spyOn(services.storage, 'setItem').mockImplementationOnce(async (key, text) => {
+        await new Promise((resolve) => setTimeout(resolve, 6000));
+        await setItem(key, text);
+    });
+    store.actions.resetDraft({myIndex: 3});
+    await jest.advanceTimersByTimeAsync(6000);
+
+    store.actions.undoDraftChange();
+    await flushPromises();
+
+    expect((await startStore(services)).getState().draft.myIndex).toBe(0);
+});
+
+it('does not repeat a successful write', async () => {
+    store.actions.updateSettings({rankBand: 'low'});
+    await flushPromises();
+    const writeSpy = jest.spyOn(services.storage, 'setItem');
+
+    await store.actions.loadSettings();
+
+    expect(writeSpy).not.toHaveBeenCalled();
+});

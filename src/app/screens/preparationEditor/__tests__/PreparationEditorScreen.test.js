@@ -103,6 +103,14 @@ describe('editing', () => {
         expect(listRowLabels()).toEqual(['Miya, Mid, Assassin, Purify']);
     });
 
+    it('stays in the editor when that confirmation is cancelled', async () => {
+        await saveInLane('Mid');
+
+        await pressButtons('Cancel');
+
+        expect(screen.getByRole('button', {name: 'Save'})).toBeOnTheScreen();
+    });
+
     it('keeps the entry when another hero is saved', async () => {
         await pressControl('tab', 'Hero');
 
