@@ -1,5 +1,5 @@
 import path from 'node:path';
-import {createIntegerParser, createReferenceParser} from './cellParsers';
+import {createIntegerParser, createReferenceParser, parseText} from './cellParsers';
 import {ContentError} from './ContentError';
 import {parseDate} from './parseDate';
 import {readTable} from './readTable';
