@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Icon, IconLabel, Touchable} from 'app/components';
 import {SlotCount} from 'app/components/draft';
 import {useLocalization} from 'app/i18n';
-import {gameIconSizes, layout, sizes, spacing} from 'app/theme';
+import {layout, sizes, spacing} from 'app/theme';
 import {BanGrid} from './BanGrid';
 
 export function PortraitBans({router}) {
@@ -22,11 +22,11 @@ export function PortraitBans({router}) {
                 </View>
                 <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
             </Touchable>
-            {isExpanded && <BanGrid columnCount={3} iconSize={gameIconSizes.row} onOpenPicker={router.showPicker} />}
+            {isExpanded && <BanGrid onOpenPicker={router.showPicker} />}
         </>
     );
 }
 
 const styles = StyleSheet.create({
-    header: {height: sizes.panelTouchTarget, paddingHorizontal: spacing.sm},
+    header: {height: sizes.panelTouchTarget, paddingHorizontal: spacing.xs},
 });

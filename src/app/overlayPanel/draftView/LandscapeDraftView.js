@@ -44,7 +44,7 @@ export function LandscapeDraftView({router}) {
 }
 
 const styles = StyleSheet.create({
-    view: {flex: 1, flexDirection: 'row'},
+    view: {flex: 1, flexDirection: 'row', overflow: 'hidden'},
     allyGlow: {left: -200, top: -50, width: 420, height: 150},
     enemyGlow: {right: -160, top: 20, width: 420, height: 120},
     teams: {flex: 1, gap: spacing.xxs, paddingTop: spacing.xs, paddingBottom: spacing.xxs, paddingRight: spacing.xs},

@@ -36,7 +36,7 @@ export function PortraitDraftView({router}) {
 
 const styles = StyleSheet.create({
     glow: {left: -150, width: 320, height: 200},
-    allyGlow: {top: -20},
+    allyGlow: {top: 0},
     enemyGlow: {top: 110},
     toolbar: {backgroundColor: colors.surface},
 });

@@ -5,7 +5,7 @@ import {LIKELY_TILE_COUNT, listHeroesForKey} from 'core/search';
 import {usePanelLayout} from '../usePanelLayout';
 import {PickerTile} from './PickerTile';
 
-/** Every hero of a keypad key. In landscape the list scrolls only if a later pack gives a key more than 18. */
+/** Every hero of a keypad key. It is a list because a later pack may give a key more heroes than fit. */
 export function KeyTiles({selectedKey, myHeroes, onSelectHero}) {
     const {isLandscape} = usePanelLayout();
     const catalog = useCatalog();
@@ -33,8 +33,8 @@ export function KeyTiles({selectedKey, myHeroes, onSelectHero}) {
 
 const styles = StyleSheet.create({
     grid: {paddingHorizontal: spacing.xs},
-    landscapeRow: {aspectRatio: 8.2},
-    portraitRow: {height: 56},
+    landscapeRow: {aspectRatio: 7.3},
+    portraitRow: {height: 60},
     landscapeTile: {width: '16.6%'},
     portraitTile: {width: '33.3%'},
 });

@@ -29,5 +29,5 @@ export function LikelyTiles({slot, myHeroes, onSelectHero}) {
 const styles = StyleSheet.create({
     grid: {paddingHorizontal: spacing.xs},
     landscapeTile: {width: '16.6%', height: '33.3%'},
-    portraitTile: {width: '33.3%', height: 56},
+    portraitTile: {width: '33.3%', height: 60},
 });

@@ -18,8 +18,9 @@ export function PickerTile({heroId, isMyHero, onSelectHero, style}) {
         <Touchable
             aria-label={slotGroup ? `${heroName}, ${t(`slot.usedAs.${slotGroup}`)}` : heroName}
             disabled={slotGroup !== undefined}
+            isDimmed={false}
             onPress={() => onSelectHero(heroId)}
-            style={[styles.tile, style]}>
+            style={[styles.tile, slotGroup && styles.entered, style]}>
             <HeroTile heroId={heroId} isMyHero={isMyHero} />
             {slotGroup && (
                 <View style={[layout.center, styles.iconCover]}>
@@ -32,6 +33,7 @@ export function PickerTile({heroId, isMyHero, onSelectHero, style}) {
 
 const styles = StyleSheet.create({
     tile: {padding: TILE_PADDING},
+    entered: {opacity: 0.65},
     iconCover: {
         position: 'absolute',
         top: TILE_PADDING,

@@ -18,6 +18,7 @@ export function BanHeader({router}) {
             <KindLabel kind="ban" />
             <Touchable
                 aria-label={t('panel.enterBans')}
+                hitSlop={spacing.xxs}
                 onPress={() => router.showPicker(findEmptySlot(draft, 'bans'))}
                 style={[layout.tightRow, styles.button]}>
                 <IconLabel icon="plus" variant="label" color="text" label={t('panel.enterBans')} />

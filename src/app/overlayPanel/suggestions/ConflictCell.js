@@ -14,6 +14,7 @@ export function ConflictCell({conflict, router, width}) {
         <Touchable
             aria-label={`${title}. ${fixLabel ?? hint}`}
             aria-live="polite"
+            hitSlop={spacing.xxs}
             onPress={fixLabel ? applyFix : () => router.showSlotEditor({slotGroup: 'allies', slotIndex})}
             style={styles.cell}>
             <View style={layout.tightRow}>

@@ -13,7 +13,7 @@ export function EvidenceLine({evidence, width}) {
     return (
         <View style={styles.line}>
             {entries.map(({type, color, label}) => (
-                <Text key={type} variant={variant} color={color}>
+                <Text key={type} variant={variant} color={type === 'fills' ? 'positive' : color}>
                     {label}
                 </Text>
             ))}

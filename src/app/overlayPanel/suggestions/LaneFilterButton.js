@@ -17,6 +17,7 @@ export function LaneFilterButton({onPress}) {
     return (
         <Touchable
             aria-label={`${t('panel.laneFilter')}, ${filterName}`}
+            hitSlop={spacing.xxs}
             onPress={onPress}
             style={[styles.button, isLandscape ? styles.landscape : layout.spreadRow, laneFilter && styles.active]}>
             {isLandscape && (

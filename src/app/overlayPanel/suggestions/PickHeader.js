@@ -15,7 +15,7 @@ export function PickHeader({offeredLanes, router, width, onOpenFilter}) {
     return isLandscape ? (
         <View style={[layout.tightRow, styles.header]}>
             <LaneFilterButton onPress={onOpenFilter} />
-            <View style={layout.fill}>{notice}</View>
+            <View style={styles.notice}>{notice}</View>
         </View>
     ) : (
         <View style={[styles.header, styles.portrait]}>
@@ -30,5 +30,6 @@ export function PickHeader({offeredLanes, router, width, onOpenFilter}) {
 
 const styles = StyleSheet.create({
     header: {flex: 1, paddingHorizontal: spacing.xs},
+    notice: {flex: 1, alignSelf: 'stretch', justifyContent: 'center'},
     portrait: {gap: spacing.xs, paddingTop: spacing.xs},
 });

@@ -11,11 +11,10 @@ export function PicksComplete({router, width}) {
     const {t} = useLocalization();
     const {isLandscape} = usePanelLayout();
     const conflict = useLaneConflict();
-    const buttonStyle = [styles.button, isLandscape && layout.fill];
 
     return (
         <View style={styles.content}>
-            <View>
+            <View style={styles.summary}>
                 <Text role="heading" variant={isLandscape ? 'title' : 'heading'} style={layout.centerText}>
                     {t('suggestions.empty.picksComplete.title')}
                 </Text>
@@ -32,9 +31,9 @@ export function PicksComplete({router, width}) {
                     label={t('nextMatch.title')}
                     variant="secondary"
                     onPress={router.showReset}
-                    style={buttonStyle}
+                    style={styles.button}
                 />
-                <Button label={t('panel.openMatch')} onPress={router.showMatch} style={buttonStyle} />
+                <Button label={t('panel.openMatch')} onPress={router.showMatch} style={styles.button} />
             </View>
         </View>
     );
@@ -42,6 +41,7 @@ export function PicksComplete({router, width}) {
 
 const styles = StyleSheet.create({
     content: {flexGrow: 1, justifyContent: 'center', gap: spacing.md, padding: spacing.sm},
+    summary: {gap: spacing.xxs},
     buttons: {gap: spacing.sm},
-    button: {minHeight: sizes.panelTouchTarget, paddingHorizontal: spacing.xxs},
+    button: {flexGrow: 1, minHeight: sizes.panelTouchTarget, paddingHorizontal: spacing.xxs},
 });
