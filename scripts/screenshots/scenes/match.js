@@ -34,6 +34,22 @@ const TANK_MATCH = {
     }),
 };
 
+const SIX_COUNTER_ITEMS = {
+    ...TIME_BAR,
+    ...createDraftState([null, 'johnson'], [null, 'roam'], {
+        enemies: ['wanwan', 'khaleed', 'harley', 'layla', 'alucard'],
+        bans: [],
+    }),
+};
+
+const FIVE_BURST_ENEMIES = {
+    ...TIME_BAR,
+    ...createDraftState([null, 'lunox'], [null, 'mid'], {
+        enemies: ['nolan', 'suyou', 'benedetta', 'melissa', 'popol-and-kupa'],
+        bans: [],
+    }),
+};
+
 const FALLBACK_MATCH = {
     ...TIME_BAR,
     draft: {...FALLBACK_BUILD.draft, enemies: LONG_NAMES.draft.enemies},
@@ -84,7 +100,7 @@ function listMatchViewScenes(t) {
         'panel-build': {state: MATCH},
         'panel-build-mid-draft': {state: PREPARED_DRAFT, taps: [buildStrip]},
         'panel-build-long-names': {state: LONG_NAME_MATCH, taps: [buildStrip]},
-        'panel-build-tank': {state: TANK_MATCH, taps: [buildStrip]},
+        'panel-build-six-counters': {state: SIX_COUNTER_ITEMS, taps: [buildStrip]},
         'panel-build-fallback': {state: FALLBACK_MATCH, taps: [buildStrip]},
         'panel-build-pack-1': {state: {...MATCH, ...VERSION_1_PACK}},
         'panel-matchup': {state: MATCH, taps: [matchupTab]},
@@ -93,6 +109,7 @@ function listMatchViewScenes(t) {
         'panel-matchup-pack-1': {state: {...MATCH, ...VERSION_1_PACK}, taps: [matchupTab]},
         'panel-item': {state: MATCH, taps: ['Sea Halberd']},
         'panel-item-boots': {state: TANK_MATCH, taps: [buildStrip, /Boots/]},
+        'panel-item-five-enemies': {state: FIVE_BURST_ENEMIES, taps: [buildStrip, /, Counters Benedetta/]},
         'panel-item-also-consider': {state: MATCH, taps: [(page) => page.getByText(/^vs /).first().tap()]},
         'panel-item-pack-1': {state: {...MATCH, ...VERSION_1_PACK}, taps: ['Sea Halberd']},
     };

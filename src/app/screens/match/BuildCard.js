@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     },
     title: {flexWrap: 'wrap', columnGap: spacing.sm},
     chevron: {marginRight: -spacing.sm},
-    columns: {flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.xxs},
-    column: {flex: 1, gap: spacing.xs},
+    columns: {flexDirection: 'row', gap: spacing.sm},
+    column: {flex: 1, gap: spacing.xxs},
     alsoConsider: {columnGap: spacing.sm},
 });

@@ -3,7 +3,7 @@ import {Text} from 'app/components';
 import {BuildItemIcon} from 'app/components/build';
 import {describeItem} from 'app/components/match';
 import {useLocalization} from 'app/i18n';
-import {layout, spacing} from 'app/theme';
+import {layout, spacing, typography} from 'app/theme';
 
 export function BuildCardItem({item, position}) {
     const localization = useLocalization();
@@ -26,7 +26,7 @@ export function BuildCardItem({item, position}) {
 }
 
 const styles = StyleSheet.create({
-    item: {flexGrow: 1},
+    item: {flexGrow: 1, minHeight: 2 * typography.label.lineHeight},
     position: {width: 9},
     name: {flex: 1, marginLeft: spacing.xxs},
 });

@@ -21,7 +21,7 @@ export function LaneOpponentOption({enemy, isSelected, onPress}) {
                 {isSelected && <CornerMark icon="check-bold" size={iconSizes.lg} />}
             </View>
             <FittedName name={heroName} variant="label" color={isSelected ? 'accent' : 'text'} />
-            <Text variant="caption" color="muted">
+            <Text variant="caption" color="muted" maxFontScale={1}>
                 {laneName}
             </Text>
         </Touchable>

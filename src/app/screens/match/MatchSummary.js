@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from 'app/components';
 import {useMatch} from 'app/hooks/useMatch';
 import {useLocalization} from 'app/i18n';
-import {spacing} from 'app/theme';
+import {colors, spacing} from 'app/theme';
 import {BuildCard} from './BuildCard';
 import {DamageSection} from './DamageSection';
 import {DurationSection} from './DurationSection';
@@ -28,6 +28,6 @@ export function MatchSummary({onOpenBuild, onNextMatch}) {
 }
 
 const styles = StyleSheet.create({
-    summary: {padding: spacing.md, paddingTop: spacing.sm},
+    summary: {flexGrow: 1, padding: spacing.md, paddingTop: spacing.sm, backgroundColor: colors.surface},
     nextMatch: {marginTop: spacing.md},
 });

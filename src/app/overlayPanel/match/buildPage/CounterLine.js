@@ -16,7 +16,7 @@ export function CounterLine({item, width}) {
         <View style={[styles.line, isReplacement && styles.badge]}>
             <Icon name="lightning-bolt" size={iconSizes.xs} color={isReplacement ? 'onAccent' : 'accent'} />
             <FittedText
-                texts={[...enemyLists.map((heroes) => t('build.counter', {heroes})), enemyLists.at(-1)]}
+                texts={enemyLists.map((heroes) => t('build.counter', {heroes}))}
                 variants={[isReplacement ? 'label' : 'caption', 'micro']}
                 width={width - paddingWidth - iconSizes.xs - spacing.xxs}
                 color={isReplacement ? 'onAccent' : 'secondary'}

@@ -50,5 +50,11 @@ export function LandscapeBuildPage({build, onOpenItem}) {
 const styles = StyleSheet.create({
     page: {flex: 1, flexDirection: 'row'},
     itemRow: {flexGrow: 1},
-    loadout: {flexGrow: 1, justifyContent: 'space-evenly', backgroundColor: colors.raised},
+    loadout: {
+        flexGrow: 1,
+        justifyContent: 'space-evenly',
+        gap: spacing.xxs,
+        paddingVertical: spacing.xxs,
+        backgroundColor: colors.raised,
+    },
 });

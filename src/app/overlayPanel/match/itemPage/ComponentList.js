@@ -9,6 +9,7 @@ export function ComponentList({recipe}) {
     const {t, getName, formatInteger} = useLocalization();
     const {isLandscape, isSmall} = usePanelLayout();
     const getComponentName = (componentId) => getName('component', componentId);
+    const priceVariant = isSmall ? 'label' : 'figure';
     const rowStyle = [layout.row, isLandscape ? styles.landscapeRow : styles.portraitRow];
 
     return (
@@ -28,14 +29,14 @@ export function ComponentList({recipe}) {
                             </Text>
                         )}
                     </View>
-                    <Text variant="figure">{formatInteger(price)}</Text>
+                    <Text variant={priceVariant}>{formatInteger(price)}</Text>
                 </View>
             ))}
             <View accessible role="listitem" style={rowStyle}>
                 <Text variant="caption" color="secondary" style={layout.fill}>
                     {t('build.recipe.combine')}
                 </Text>
-                <Text variant="figure" color="secondary">
+                <Text variant={priceVariant} color="secondary">
                     {formatInteger(recipe.combinePrice)}
                 </Text>
             </View>

@@ -16,7 +16,12 @@ export function ItemSummary({item, price}) {
     const contentWidth = width - 2 * spacing.sm;
 
     return (
-        <View style={[styles.summary, !isLandscape && styles.portraitSummary]}>
+        <View
+            style={[
+                styles.summary,
+                isLandscape && isSmall && styles.smallSummary,
+                !isLandscape && styles.portraitSummary,
+            ]}>
             <View style={isLandscape ? layout.row : styles.portraitTitle}>
                 <GameIcon kind="item" iconKey={item.itemId} size={iconSize} />
                 <View style={layout.shrink}>
@@ -57,6 +62,7 @@ export function ItemSummary({item, price}) {
 
 const styles = StyleSheet.create({
     summary: {gap: spacing.xs, padding: spacing.sm},
+    smallSummary: {paddingVertical: spacing.xs},
     portraitSummary: {gap: spacing.sm},
     portraitTitle: {gap: spacing.xs},
     notes: {alignItems: 'center', columnGap: spacing.sm, rowGap: spacing.xxs},
