@@ -5,7 +5,7 @@ const COUNTERED_MARKSMAN = createDraftState([null, 'bruno'], [null, 'gold'], {
     enemies: ['ling', 'estes', 'odette', 'edith'],
 });
 
-// The longest talent name, an item that counters four enemies, and two moved items.
+// The longest talent name, and an item that counters four enemies.
 const COUNTERED_TANK = createDraftState([null, 'tigreal'], [null, 'roam'], {
     enemies: ['popol-and-kupa', 'benedetta', 'yi-sun-shin', 'lapu-lapu', 'lancelot'],
 });

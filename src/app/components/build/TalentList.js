@@ -18,7 +18,7 @@ export function TalentList({talentIds, style}) {
             {talents.map((talent) => (
                 <View key={talent.id} accessible role="listitem" style={layout.row}>
                     <GameIcon kind="talent" iconKey={talent.id} size={gameIconSizes.strip} />
-                    <Text variant="label" style={{minWidth: nameWidth + spacing.xs}}>
+                    <Text variant="label" style={[styles.name, {width: nameWidth + spacing.xs}]}>
                         {getPackText(talent.names)}
                     </Text>
                     <Text variant="caption" color="secondary" style={styles.effect}>
@@ -32,5 +32,6 @@ export function TalentList({talentIds, style}) {
 
 const styles = StyleSheet.create({
     list: {gap: spacing.xxs},
+    name: {maxWidth: '42%'},
     effect: {flex: 1, paddingVertical: spacing.xxs},
 });

@@ -116,6 +116,10 @@ describe('an enemy that is no team healer', () => {
     });
 });
 
+it("replaces a tank's magic defense against a team without magic damage", () => {
+    expect(composeItemIds('tigreal', 'roam', ['lancelot', 'claude'])).not.toContain('athenas-shield');
+});
+
 it('offers a support no damage item against tanks', () => {
     const {alsoConsider} = composeBuild({catalog, heroId: 'estes', lane: 'roam', enemyIds: ['tigreal', 'hylos']});
 
