@@ -2,6 +2,25 @@ import {expect, test} from '@playwright/test';
 import {createStoredDraft, dragByTouch, findControl, openPreview, tapControls} from './support/preview';
 import {BANS, expectSampleDraft, PICKS} from './support/sampleDraft';
 
+const COMPLETE_DRAFT = createStoredDraft({
+    allies: ['ling', 'beatrix', 'kagura', 'chou', 'tigreal'],
+    allyLanes: ['jungle', 'gold', 'mid', 'exp', 'roam'],
+    enemies: ['estes', 'miya', 'fanny', 'valir', 'terizla'],
+});
+
+/** The events carry their own timestamps, so a slow machine does not lengthen `intervalMs`. */
+async function clickTwice(locator, {intervalMs}) {
+    const session = await locator.page().context().newCDPSession(locator.page());
+    const box = await locator.boundingBox();
+    const click = {x: box.x + box.width / 2, y: box.y + box.height / 2, button: 'left', clickCount: 1};
+    const startTimeMs = Date.now();
+
+    for (const timeMs of [startTimeMs, startTimeMs + intervalMs]) {
+        await session.send('Input.dispatchMouseEvent', {...click, type: 'mousePressed', timestamp: timeMs / 1000});
+        await session.send('Input.dispatchMouseEvent', {...click, type: 'mouseReleased', timestamp: timeMs / 1000});
+    }
+}
+
 async function enterHero(page, slotName, heroName) {
     await tapControls(page, slotName);
     await page.getByRole('textbox').fill(heroName.slice(0, 3));
@@ -50,10 +69,29 @@ test('moves the marker by dragging', async ({page}) => {
 
 test('bans one hero on a double tap of a suggestion', async ({page}) => {
     await openPreview(page);
-    // A stopped clock keeps the two taps within the double-tap interval on a slow machine.
-    await page.evaluate(() => (performance.now = () => 0));
 
-    await findControl(page, /^Ban [^,]+\./).dblclick();
+    await clickTwice(findControl(page, /^Ban [^,]+\./), {intervalMs: 150});
 
     await expect(page.getByText('1/10')).toBeVisible();
+});
+
+test('puts a hero of my pool in my slot of the next match', async ({page}) => {
+    await openPreview(page, {storedValues: {draft: COMPLETE_DRAFT}});
+    await tapControls(page, 'Next match');
+    await tapControls(page.getByRole('dialog'), '4', 'Gold', 'Reset draft');
+    await tapControls(page, 'Filter suggestions', 'Edit my heroes');
+    await page.getByRole('textbox').fill('lay');
+    await tapControls(page, 'Layla', 'Back');
+
+    await tapControls(page, 'Pick Layla');
+
+    await expect(findControl(page, 'My hero, Layla')).toBeVisible();
+});
+
+test('scrolls back to the slots for the next match', async ({page}) => {
+    await openPreview(page, {storedValues: {draft: COMPLETE_DRAFT}});
+
+    await tapControls(page, 'Next match', 'Reset draft');
+
+    await expect(findControl(page, 'I am ally 1')).toBeInViewport();
 });

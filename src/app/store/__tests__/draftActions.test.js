@@ -39,6 +39,14 @@ describe('Undo', () => {
         expect(actions.undoDraftChange().firstPickGroup).toBe('enemies');
     });
 
+    it('reopens the bans when it removes a ban entered before they ended', async () => {
+        const {actions} = await startWithDraft();
+        actions.addBan({heroId: 'miya'});
+        actions.endBans();
+
+        expect(actions.undoDraftChange()).toEqual(createDraft());
+    });
+
     it('keeps a lane opponent chosen after the reverted hero', async () => {
         const {actions} = await startWithDraft({enemies: ['ling', 'layla'], laneOpponentId: 'layla'});
         actions.addBan({heroId: 'miya'});
