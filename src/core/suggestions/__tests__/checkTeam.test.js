@@ -8,6 +8,7 @@ const catalog = createTestCatalog({
         {id: 'argus', lanes: ['exp'], tier: 'D'},
         {id: 'eudora', lanes: ['mid'], damageType: 'magic', tier: 'D'},
         {id: 'harley', lanes: ['jungle'], damageType: 'magic', tier: 'D'},
+        {id: 'karina', lanes: ['jungle'], damageType: 'mixed', tier: 'D'},
         {id: 'kimmy', lanes: ['gold', 'mid'], damageType: 'mixed', tier: 'A'},
     ],
 });
@@ -66,6 +67,7 @@ describe('the damage mix', () => {
     it.each([
         [88, false, ['kimmy', 'khufra', 'ling', 'argus']],
         [80, true, ['miya', 'khufra', 'ling', 'argus', 'eudora']],
+        [20, true, ['kimmy', 'eudora', 'harley', 'estes', 'karina']],
         [17, false, ['kimmy', 'eudora', 'harley']],
     ])('at %i%% physical has isDamageBalanced %s', (physicalPercent, isDamageBalanced, allies) => {
         expect(checkAllies(allies)).toMatchObject({physicalPercent, isDamageBalanced});

@@ -45,6 +45,18 @@ it('ranks equal scores by win rate', () => {
     expect(suggestHeroIds({heroes: [{id: 'layla'}, {id: 'miya', winRate: 51}]})).toEqual(['miya', 'layla']);
 });
 
+it('treats scores that differ by a rounding error as equal', () => {
+    // In floating point, tier A's 0.4 × 0.8 exceeds tier B's 0.4 × 0.6 plus a synergy of 0.2 × 2/5.
+    const allies = ['ally-1', 'ally-2', 'ally-3', 'ally-4', 'ally-5'];
+    const heroes = [
+        {id: 'layla', tier: 'A'},
+        {id: 'miya', winRate: 51, synergies: ['ally-1', 'ally-2']},
+        ...allies.map((id) => ({id})),
+    ];
+
+    expect(suggestHeroIds({heroes, draft: {allies}})).toEqual(['miya', 'layla']);
+});
+
 it('ranks equal win rates by id', () => {
     expect(
         suggestHeroIds({
@@ -108,6 +120,10 @@ it('names the lane that the pick would put the hero in', () => {
     );
 });
 
+it('names the lane of the filter as the filled lane', () => {
+    expect(suggestForDraft({heroes: [{id: 'chou', lanes: ['exp', 'roam']}], lane: 'roam'})[0].filledLane).toBe('roam');
+});
+
 describe('with my heroes', () => {
     const myHeroes = new Map([
         ['layla', ['gold']],
@@ -153,6 +169,10 @@ describe('with my heroes', () => {
 
     it('passes a prepared lane through the filter', () => {
         expect(suggestHeroIds({myHeroes, lane: 'mid'})).toEqual(['kagura', 'valir', 'terizla']);
+    });
+
+    it('names a prepared lane as the filled lane', () => {
+        expect(suggestForDraft({myHeroes, isMyHeroesFirst: true, lane: 'mid'})[0].filledLane).toBe('mid');
     });
 
     it('does not score a prepared lane as an open lane', () => {

@@ -225,7 +225,16 @@ describe('the Match tab', () => {
         expect(screen.getByRole('tab', {name: 'Match'})).toBeSelected();
     });
 
-    it('gives way to Pick when an enemy is cleared', async () => {
+    it('replaces the build strip', async () => {
+        await renderApp({draft: NINE_PICKS});
+        const buildStrip = getButton('Miya build');
+
+        await pressControl('tab', 'Match');
+
+        expect(buildStrip).not.toBeOnTheScreen();
+    });
+
+    it('is replaced by Pick when an enemy is cleared', async () => {
         await renderApp({draft: NINE_PICKS});
         await pressControl('tab', 'Match');
 

@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {createPack, HERO_OPTIONS} from 'test/factories';
 import {pressButtons, pressControl, renderApp, runAndSettle} from 'test/renderApp';
 
 const MIYA_DRAFT = {allies: ['miya'], allyLanes: ['gold']};
@@ -33,6 +34,14 @@ describe('slots', () => {
         expect(getButton('My hero, Miya')).toBeOnTheScreen();
     });
 
+    it('opens Build from my filled slot', async () => {
+        await renderApp({draft: MIYA_DRAFT});
+
+        await pressButtons('My hero, Miya');
+
+        expect(screen.getByText('Reason for windtalker')).toBeOnTheScreen();
+    });
+
     it('names the main enemy threat', async () => {
         await renderApp({draft: {enemies: ['franco', 'estes']}});
 
@@ -65,6 +74,15 @@ describe('lanes', () => {
         await pressButtons('Move Chou to Roam');
 
         expect(getButton('Lane for Ally 1, Roam')).toBeOnTheScreen();
+    });
+
+    it('offers several moves as one fix', async () => {
+        const pack = createPack({heroes: [...HERO_OPTIONS, {id: 'baxia', lanes: ['roam', 'jungle']}]});
+        await renderApp({pack, draft: {allies: ['chou', 'terizla', 'baxia'], allyLanes: ['exp', 'exp', 'roam']}});
+
+        await pressButtons('Fix lanes');
+
+        expect(getButton('Lane for Ally 3, Jungle')).toBeOnTheScreen();
     });
 
     it('opens the lanes of the later ally from a conflict without a fix', async () => {
