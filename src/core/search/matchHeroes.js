@@ -1,5 +1,5 @@
-import measureEditDistance from 'damerau-levenshtein';
 import {removeConjunctions, splitWords} from './createSearchIndex';
+import {createTypoPatterns} from './createTypoPatterns';
 import {getConsonantKey, getPhoneticKey} from './phoneticKeys';
 
 /** @import {Catalog, Hero} from 'core/content' */
@@ -19,28 +19,15 @@ function hasPrefix(terms, prefix, minLength = 1) {
     return prefix.length >= minLength && terms.some((term) => term.startsWith(prefix));
 }
 
-/** Rules out most terms cheaply: one edit leaves either the first letter or everything after the second unchanged. */
-function isTypoCandidate(text, term) {
-    return text.length >= MIN_APPROXIMATE_LENGTH && (term[0] === text[0] || term.includes(text.slice(2)));
+function hasTypo(terms, text, typoPattern) {
+    return text.length >= MIN_APPROXIMATE_LENGTH && terms.some((term) => typoPattern.test(term));
 }
 
-function isOneEditAway(text, term) {
-    return Math.abs(text.length - term.length) <= 1 && measureEditDistance(text, term).steps <= 1;
+function hasPhoneticTypo(entry, {phoneticKey, phoneticTypoPatterns}) {
+    return hasTypo(entry.phoneticKeys, phoneticKey, phoneticTypoPatterns.whole);
 }
 
-function hasTypo(terms, text) {
-    return terms.some((term) => isTypoCandidate(text, term) && isOneEditAway(text, term));
-}
-
-function hasPrefixTypo(terms, text) {
-    return terms.some(
-        (term) =>
-            isTypoCandidate(text, term) &&
-            (isOneEditAway(text, term.slice(0, text.length)) || isOneEditAway(text, term.slice(0, text.length + 1))),
-    );
-}
-
-function hasSameConsonants(entry, consonantKey) {
+function hasSameConsonants(entry, {consonantKey}) {
     return consonantKey.length >= MIN_APPROXIMATE_LENGTH && entry.consonantKeys.includes(consonantKey);
 }
 
@@ -59,18 +46,28 @@ const PARTIAL_MATCHERS = [
 ];
 
 const TYPO_MATCHERS = [
-    (entry, {phoneticKey, consonantKey}) =>
-        hasSameConsonants(entry, consonantKey) && hasTypo(entry.phoneticKeys, phoneticKey),
-    (entry, {text}) => hasTypo(entry.terms, text),
-    (entry, {phoneticKey}) => hasTypo(entry.phoneticKeys, phoneticKey),
-    (entry, {consonantKey}) => hasSameConsonants(entry, consonantKey),
-    (entry, {text}) => hasPrefixTypo(entry.terms, text),
+    (entry, queryKeys) => hasSameConsonants(entry, queryKeys) && hasPhoneticTypo(entry, queryKeys),
+    (entry, {text, typoPatterns}) => hasTypo(entry.terms, text, typoPatterns.whole),
+    hasPhoneticTypo,
+    hasSameConsonants,
+    (entry, {text, typoPatterns}) => hasTypo(entry.terms, text, typoPatterns.prefix),
     (entry, {consonantKey}) => hasPrefix(entry.consonantKeys, consonantKey, MIN_CONSONANT_PREFIX_LENGTH),
 ];
 
-function matchText(searchIndex, text) {
+function createQueryKeys(text) {
     const phoneticKey = getPhoneticKey(text);
-    const queryKeys = {text, phoneticKey, consonantKey: getConsonantKey(phoneticKey)};
+
+    return {
+        text,
+        phoneticKey,
+        consonantKey: getConsonantKey(phoneticKey),
+        typoPatterns: createTypoPatterns(text),
+        phoneticTypoPatterns: createTypoPatterns(phoneticKey),
+    };
+}
+
+function matchText(searchIndex, text) {
+    const queryKeys = createQueryKeys(text);
     const hasPrefixMatch = searchIndex.some((entry) => hasPrefix(entry.terms, text));
     const matchers = [...PREFIX_MATCHERS, ...PARTIAL_MATCHERS, ...(hasPrefixMatch ? [] : TYPO_MATCHERS)];
 

@@ -35,6 +35,7 @@ describe('searchHeroes', () => {
         ['ignores case', 'KHUFRA', ['khufra']],
         ['ignores spaces', ' x borg ', ['x-borg']],
         ['ignores a typographic apostrophe', 'chang’e', ['chang-e']],
+        ['ignores the symbols of a regular expression', 'hyk\\^$.|?*+()[]{}os', ['hylos']],
         ['ignores accents', 'hýlös', ['hylos']],
         ['matches an alias', 'yss', ['yi-sun-shin']],
         ['matches one letter only at the start of a word', 'a', ['angela']],
@@ -99,6 +100,14 @@ describe('searchHeroes', () => {
         ['saiklop', 'cyclops'],
     ])('forgives the vowels of "%s"', (query, heroId) => {
         expect(searchRoster([heroId], query)).toEqual([heroId]);
+    });
+
+    it('ranks a typo in a whole name before one in a prefix', () => {
+        expect(searchRoster(['hanabi', 'nana'], 'mana')).toEqual(['nana', 'hanabi']);
+    });
+
+    it('forgives a typo in a name spelled by sound', () => {
+        expect(searchRoster(['beatrix'], 'beatrykk')).toEqual(['beatrix']);
     });
 
     it('ranks a wrong vowel before a wrong consonant', () => {
