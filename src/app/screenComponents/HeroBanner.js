@@ -7,6 +7,7 @@ import {useCatalog, useRankBand} from 'app/store';
 import {gameIconSizes, layout, spacing} from 'app/theme';
 
 const WATERMARK_SIZE = 220;
+const NO_BREAK_SPACE = '\u00a0';
 
 /**
  * The top of a hero's screen: the `header`, name, tier, roles and win rate on that hero's colour, above `children`.
@@ -17,6 +18,7 @@ export function HeroBanner({hero, header, isCompact = false, children}) {
     const insets = useSafeAreaInsets();
     const tierRow = useCatalog().tierRowsByBand[useRankBand()].get(hero.id);
     const roleNames = (isCompact ? hero.roles.slice(0, 1) : hero.roles).map((role) => t(`roles.${role}`));
+    const winRateText = t('common.winRate', {rate: formatPercent(tierRow.winRate)}).replaceAll(' ', NO_BREAK_SPACE);
 
     return (
         <View style={[styles.banner, {marginTop: -insets.top, paddingTop: insets.top}]}>
@@ -28,7 +30,7 @@ export function HeroBanner({hero, header, isCompact = false, children}) {
                     <View style={[layout.tightRow, layout.shrink]}>
                         <TierBadge tier={tierRow.tier} />
                         <Text variant="detail" style={layout.shrink}>
-                            {[...roleNames, t('common.winRate', {rate: formatPercent(tierRow.winRate)})].join(' · ')}
+                            {[...roleNames, winRateText].join(' · ')}
                         </Text>
                     </View>
                     {children}

@@ -35,7 +35,7 @@ export function RoleFilter({selectedRole, onSelectRole}) {
 }
 
 const styles = StyleSheet.create({
-    bar: {flexDirection: 'row', paddingHorizontal: spacing.sm, borderBottomWidth: 1, borderBottomColor: colors.divider},
-    tab: {flexGrow: 1, minWidth: 40, height: 54, gap: spacing.xxs},
+    bar: {flexDirection: 'row', paddingHorizontal: spacing.xs, borderBottomWidth: 1, borderBottomColor: colors.divider},
+    tab: {flexGrow: 1, minWidth: 40, height: 54, paddingHorizontal: spacing.xxs, gap: spacing.xxs},
     underline: {position: 'absolute', bottom: -1, width: 32, height: 2, backgroundColor: colors.accent},
 });

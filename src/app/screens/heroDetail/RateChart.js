@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {RateBar, Text, TierBadge} from 'app/components';
 import {useLocalization} from 'app/i18n';
+import {describeTierRow} from 'app/i18n/describeTierRow';
 import {useCatalog, useRankBand} from 'app/store';
 import {colors, iconSizes, layout, spacing} from 'app/theme';
 import {RANK_BANDS} from 'core/content';
@@ -8,7 +9,8 @@ import {createRateScale, RATE_COLUMNS} from 'core/tierList';
 
 /** The hero's rates in each rank band. A bar spans the lowest to the highest such rate in the pack. */
 export function RateChart({heroId}) {
-    const {t, formatPercent} = useLocalization();
+    const localization = useLocalization();
+    const {t, formatPercent} = localization;
     const catalog = useCatalog();
     const selectedBand = useRankBand();
     const columns = RATE_COLUMNS.map((column) => ({column, getShare: createRateScale(catalog.pack.tierRows, column)}));
@@ -16,16 +18,22 @@ export function RateChart({heroId}) {
     function renderBand(rankBand) {
         const tierRow = catalog.tierRowsByBand[rankBand].get(heroId);
         const isSelected = rankBand === selectedBand;
+        const bandName = t(`rank.bands.${rankBand}`);
+        const gameRankName = t(`rank.gameRanks.${rankBand}`);
 
         return (
-            <View key={rankBand} accessible style={layout.row}>
+            <View
+                key={rankBand}
+                accessible
+                aria-label={[bandName, gameRankName, describeTierRow(tierRow, localization)].join(', ')}
+                style={layout.row}>
                 <TierBadge tier={tierRow.tier} size={iconSizes.xl} />
                 <View style={layout.fill}>
                     <Text variant="label" color={isSelected ? 'accent' : 'text'}>
-                        {t(`rank.bands.${rankBand}`)}
+                        {bandName}
                     </Text>
                     <Text variant="caption" color="muted">
-                        {t(`rank.gameRanks.${rankBand}`)}
+                        {gameRankName}
                     </Text>
                 </View>
                 {columns.map(({column, getShare}) => (

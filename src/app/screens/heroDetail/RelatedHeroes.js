@@ -20,11 +20,13 @@ export function RelatedHeroes({title, caption, entries, onOpenHero}) {
 
     return (
         <View role="group" aria-label={title}>
-            <View style={[layout.row, styles.header]}>
-                <Text role="heading" variant="heading">
-                    {title}
-                </Text>
-                <View style={layout.fill}>{caption}</View>
+            <View style={styles.header}>
+                <View style={[layout.wrap, styles.titles]}>
+                    <Text role="heading" variant="heading" style={styles.title}>
+                        {title}
+                    </Text>
+                    {caption && <View style={styles.caption}>{caption}</View>}
+                </View>
                 {entries.length > COLUMN_COUNT && (
                     <Touchable
                         aria-label={`${title}, ${expandLabel}`}
@@ -57,7 +59,17 @@ export function RelatedHeroes({title, caption, entries, onOpenHero}) {
 }
 
 const styles = StyleSheet.create({
-    header: {minHeight: sizes.touchTarget, paddingLeft: spacing.lg, paddingRight: spacing.md},
+    header: {
+        flexDirection: 'row',
+        alignItems: 'flex-start',
+        gap: spacing.sm,
+        paddingLeft: spacing.lg,
+        paddingRight: spacing.md,
+    },
+    titles: {flex: 1, columnGap: spacing.sm},
+    title: {paddingVertical: spacing.md},
+    // With less room than this beside the title, the caption moves under it.
+    caption: {flexGrow: 1, flexBasis: 112},
     expandButton: {minHeight: sizes.touchTarget, minWidth: sizes.touchTarget},
     grid: {rowGap: spacing.sm, paddingHorizontal: spacing.sm},
     // A sixth, rounded down so that six cells never wrap.

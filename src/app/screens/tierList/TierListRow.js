@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {CornerMark, GameIcon, Glow, RateBar, Text, TierBadge, Touchable} from 'app/components';
 import {useTextMeasure} from 'app/hooks/useTextMeasure';
 import {useLocalization} from 'app/i18n';
+import {describeTierRow} from 'app/i18n/describeTierRow';
 import {gameIconSizes, iconSizes, layout, spacing} from 'app/theme';
 import {RATE_COLUMNS} from 'core/tierList';
 import {columnStyles, MAX_COLUMN_FONT_SCALE} from './columns';
@@ -9,15 +10,15 @@ import {PATCH_CHANGE_MARKS} from './patchChangeMarks';
 
 /** The rate in `barColumn` has a bar filled to `barShare`. A name or roles wider than `nameWidth` shrink, then wrap. */
 export function TierListRow({hero, tierRow, patchChange, barColumn, barShare, nameWidth, onOpenHero}) {
-    const {t, getPackText, formatPercent} = useLocalization();
+    const localization = useLocalization();
+    const {t, getPackText, formatPercent} = localization;
     const measureText = useTextMeasure();
     const name = getPackText(hero.names);
     const roleNames = hero.roles.map((role) => t(`roles.${role}`));
     const rolesText = roleNames.join(' · ');
     const labelParts = [
         name,
-        t('common.tier', {tier: tierRow.tier}),
-        ...RATE_COLUMNS.map((column) => `${t(`tierList.columns.${column}`)} ${formatPercent(tierRow[column])}`),
+        describeTierRow(tierRow, localization),
         ...roleNames,
         patchChange && t(`tierList.patchChanges.${patchChange}`),
     ];

@@ -53,6 +53,10 @@ describe('a hero with every kind of data', () => {
         expect(screen.getAllByText('53.6%')).toHaveLength(4);
     });
 
+    it("reads out a rank band's rates by name", () => {
+        expect(screen.getByLabelText('Low, Epic, Tier S, Win 53.6%, Pick 1.0%, Ban 1.0%')).toBeOnTheScreen();
+    });
+
     it('lists the six heroes that it counters by the most points', () => {
         expect(getCellLabels('Counters')).toEqual([
             'Bruno, +4.1',

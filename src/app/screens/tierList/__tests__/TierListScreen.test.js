@@ -1,5 +1,6 @@
 import {Keyboard} from 'react-native';
 import {fireEvent, screen} from '@testing-library/react-native';
+import {CornerMark, RateBar} from 'app/components';
 import {createPack, createVersion1Pack, HERO_OPTIONS} from 'test/factories';
 import {pressButtons, pressControl, renderApp, runAndSettle} from 'test/renderApp';
 
@@ -47,12 +48,30 @@ describe('the Tier List', () => {
         expect(screen.getByText('Tank · Mage')).toBeOnTheScreen();
     });
 
-    it('marks a hero that the patch changed', () => {
+    it('marks the icon of a hero that the patch changed', () => {
+        expect(screen.UNSAFE_getByType(CornerMark).props.icon).toBe('arrow-down-bold');
+    });
+
+    it("reads out a hero's patch change", () => {
         expect(screen.getByRole('button', {name: /^Alice, .*, Nerfed$/})).toBeOnTheScreen();
     });
 
     it('explains the patch marks', () => {
         expect(screen.getByText('This patch:')).toBeOnTheScreen();
+    });
+
+    it("scales a search result's bar to the whole rank band", async () => {
+        await typeQuery('layla');
+
+        expect(screen.UNSAFE_getByType(RateBar).props.share).toBe(0);
+    });
+
+    it('moves the bar to the sorted rate', async () => {
+        await typeQuery('fanny');
+
+        await pressButtons('Sort by Ban');
+
+        expect(screen.UNSAFE_getByType(RateBar).props.share).toBe(1);
     });
 
     it('sorts by a rate', async () => {
