@@ -1,7 +1,7 @@
-import {composeBuild} from 'core/build';
 import {getMatchup} from 'core/content';
 import {getMyHeroId, inferEnemyLanes} from 'core/draft';
 import {findMainEnemyThreat, getPhysicalPercent} from 'core/suggestions';
+import {composeMyBuild} from './composeMyBuild';
 import {compareTeamDurations} from './durations';
 
 /** @import {Catalog, Lane} from 'core/content' */
@@ -74,14 +74,13 @@ export function isMatchReady(draft) {
  * @param {{catalog: Catalog, draft: DraftState, preparations?: import('core/preparation').Preparation[]}} options
  * @returns {Match | null}
  */
-export function summarizeMatch({catalog, draft, preparations = []}) {
+export function summarizeMatch({catalog, draft, preparations}) {
     if (!isMatchReady(draft)) {
         return null;
     }
 
     const heroId = getMyHeroId(draft);
-    const lane = draft.allyLanes[draft.myIndex];
-    const build = composeBuild({catalog, heroId, lane, enemyIds: draft.enemies, preparations});
+    const build = composeMyBuild({catalog, draft, preparations});
     const enemyLanes = inferEnemyLanes({catalog, draft});
     const enemies = draft.enemies.map((enemyId, slotIndex) => ({
         heroId: enemyId,

@@ -45,7 +45,7 @@ export function ComponentList({recipe}) {
 }
 
 const styles = StyleSheet.create({
-    list: {flexGrow: 1, paddingTop: spacing.xs, paddingHorizontal: spacing.sm, backgroundColor: colors.raised},
+    list: {flexGrow: 2, paddingTop: spacing.xs, paddingHorizontal: spacing.sm, backgroundColor: colors.raised},
     landscapeRow: {flexGrow: 1},
     portraitRow: {paddingVertical: spacing.sm},
     componentRow: {borderBottomWidth: 1, borderBottomColor: colors.chip},

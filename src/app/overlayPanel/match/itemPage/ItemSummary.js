@@ -61,7 +61,7 @@ export function ItemSummary({item, price}) {
 }
 
 const styles = StyleSheet.create({
-    summary: {gap: spacing.xs, padding: spacing.sm},
+    summary: {flexGrow: 1, justifyContent: 'center', gap: spacing.xs, padding: spacing.sm},
     smallSummary: {paddingVertical: spacing.xs},
     portraitSummary: {gap: spacing.sm},
     portraitTitle: {gap: spacing.xs},
