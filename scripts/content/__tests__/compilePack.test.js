@@ -67,6 +67,12 @@ describe('valid tables', () => {
         expect(bow).toMatchObject({price: 2000, componentIds: ['steel', 'iron']});
     });
 
+    it("accepts a hero's own item without a recipe", () => {
+        editTable(directory, 'recipes.csv', /lantern.*/, '');
+
+        expect(compileFixture().items.find((item) => item.id === 'lantern').price).toBeUndefined();
+    });
+
     it('keeps a repeated component', () => {
         expect(compileFixture().itemComponents[1]).toMatchObject({price: 300, componentIds: ['iron', 'iron']});
     });

@@ -15,11 +15,9 @@ const INVALID_EDITS = {
     ],
     'heroes.csv': [
         ['row 2: column "name": expected a value, got the spreadsheet error', 'Archer', '#N/A'],
-        ['row 3: name "ARCHER" is already used in', 'Priest', 'ARCHER'],
         ['row 2: builds.csv has no row for "archer" in lane "mid"', 'gold', 'gold|mid'],
         ['row 3: tag "crit" excludes damage type "magic"', 'healer', 'crit'],
     ],
-    'items.csv': [['row 3: name "Boots" is already used in', 'Mana Boots', 'Boots']],
     'talents.csv': [['row 2: column "tier": expected an integer from 1 to 3', 'Swift,1', 'Swift,4']],
     'recipes.csv': [
         ['row 2: column "component_ids": expected an id from components.csv, got "wood"', 'iron', 'wood'],
@@ -93,6 +91,19 @@ it.each([
     editTable(directory, fileName, rowPattern, '');
 
     expect(compileFixture).toThrow(expectedMessage);
+});
+
+it.each([
+    ['heroes.csv', 'Priest', 'ARCHER'],
+    ['items.csv', 'Mana Boots', 'Boots'],
+    ['components.csv', 'Steel', 'Iron'],
+    ['emblems.csv', 'Tank', 'Common'],
+    ['talents.csv', 'Thrill', 'Swift'],
+    ['spells.csv', 'Purify', 'Flicker'],
+])('rejects a repeated name in %s', (fileName, name, repeatedName) => {
+    editTable(directory, fileName, name, repeatedName);
+
+    expect(compileFixture).toThrow(`${fileName}, row 3: name "${repeatedName}" is already used in`);
 });
 
 describe('tables of release 1.0.0', () => {

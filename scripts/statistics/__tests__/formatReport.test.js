@@ -45,6 +45,12 @@ it('lists a measured core item that the build lacks', () => {
     );
 });
 
+it('does not list an item of a less played core', () => {
+    fixture.source.statistics.builds.archer.Gold.all[1].items = ['Dagger'];
+
+    expect(fixture.runImport()).not.toContain('dagger');
+});
+
 it('does not list a component of a measured core', () => {
     setArcherCombination({items: ['Bow', 'Steel']});
 

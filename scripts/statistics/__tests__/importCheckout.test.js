@@ -85,6 +85,15 @@ it('drops the rows of a hero that the maintainer removed', () => {
     expect(readRows('measured/matchups.csv')).toEqual(['priest,archer,3.1']);
 });
 
+it("takes a pair's points from the hero with the first id, whatever the order of heroes.csv", () => {
+    fixture.source.statistics.counters.priest.all.strong[0].advantage = 3.2;
+    fixture.editTable('heroes.csv', /(archer.*)\n(priest.*)/, '$2\n$1');
+
+    fixture.runImport();
+
+    expect(readRows('measured/matchups.csv')).toEqual(['priest,archer,3.1']);
+});
+
 it.each([{released: false}, {release: 'TBA'}])('ignores an announced hero with %j', (releaseFields) => {
     fixture.source.heroes.push({slug: 'knight', name: 'Knight', lanes: ['Exp'], ...releaseFields});
 
