@@ -54,7 +54,7 @@ it('treats scores that differ by a rounding error as equal', () => {
         ...allies.map((id) => ({id})),
     ];
 
-    expect(suggestHeroIds({heroes, draft: {allies}})).toEqual(['miya', 'layla']);
+    expect(suggestHeroIds({heroes, draft: {allies, allyLanes: ['gold']}})).toEqual(['miya', 'layla']);
 });
 
 it('ranks equal win rates by id', () => {
