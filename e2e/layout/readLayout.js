@@ -69,7 +69,7 @@ export function readLayout(root) {
             isClipping,
             isContainer: backgroundAlpha > 0 || style.borderWidth !== '0px' || isClipping,
             isScrollable: /auto|scroll/.test(style.overflowY) && element.scrollHeight > element.clientHeight + 1,
-            isToast: element.ariaLive !== null && style.position === 'absolute',
+            isToast: style.position === 'absolute' && element.querySelector(':scope > [aria-live]') !== null,
             isIcon,
             mayEllipsize: element.dataset.testid === 'fitted-name',
             text: isText && !isIcon ? element.textContent : '',

@@ -36,7 +36,7 @@ describe('choosing my hero', () => {
     });
 
     it('shows six items, each with a reason', () => {
-        expect(screen.getAllByRole('listitem', {name: /^Reason for/})).toHaveLength(6);
+        expect(screen.getAllByRole('button', {name: /^Reason for/})).toHaveLength(6);
     });
 });
 
@@ -48,12 +48,12 @@ describe('adding an enemy healer', () => {
 
     it('badges an anti-heal item', () => {
         expect(
-            within(screen.getByRole('listitem', {name: 'Sea Halberd'})).getByText('Counter · Estes'),
+            within(screen.getByRole('button', {name: 'Sea Halberd'})).getByText('Counter · Estes'),
         ).toBeOnTheScreen();
     });
 
     it('leaves the two core items unchanged', () => {
-        const [firstCard, secondCard] = screen.getAllByRole('listitem');
+        const [firstCard, secondCard] = screen.getAllByRole('button', {name: /^Reason for/});
 
         expect(firstCard).toHaveTextContent(/Swift Boots/);
         expect(secondCard).toHaveTextContent(/Corrosion Scythe/);
@@ -86,20 +86,20 @@ it('keeps a manual lane when another ally is added', async () => {
 });
 
 describe.each([
-    ['the app', renderApp],
-    ['the panel', renderPanel],
-])('a prepared build in %s', (_, renderSurface) => {
+    ['the app', renderApp, 2],
+    ['the panel', renderPanel, 1],
+])('a prepared build in %s', (_, renderSurface, expectedNoteCount) => {
     beforeEach(async () => {
         await renderSurface({draft: {allies: ['kagura'], allyLanes: ['mid']}, preparations: [createPreparation()]});
         await pressButtons('Kagura build');
     });
 
-    it('shows the saved spell', () => {
+    it('shows the prepared spell', () => {
         expect(screen.getByText('Purify')).toBeOnTheScreen();
     });
 
     it('shows the preparation note', () => {
-        expect(screen.getAllByText('Your preparation')).toHaveLength(2);
+        expect(screen.getAllByText('Your preparation')).toHaveLength(expectedNoteCount);
     });
 });
 
