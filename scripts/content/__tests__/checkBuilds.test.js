@@ -60,6 +60,13 @@ describe('an invalid build', () => {
     });
 });
 
+it('accepts a build that keeps another penetration item', () => {
+    editTable(directory, 'items.csv', 'Armor,defense,', 'Armor,defense,flatPenetration');
+    editTable(directory, 'builds.csv', 'sword', 'dagger');
+
+    expect(compileFixture).not.toThrow();
+});
+
 describe('an invalid counter rule', () => {
     it.each([
         ['row 2: a healer rule requires a buy_position of at most 4, got ""', ',,4,1', ',,,1'],

@@ -81,3 +81,9 @@ it('needs one team for all tags that mark the same item', () => {
 
     expect(listRepresentativeTeams(tags, createItemComposer(tags, rules))).toEqual([[], ['tag0']]);
 });
+
+it('needs no team for a tag that marks only a core item', () => {
+    const composeItems = createItemComposer(['tag0'], [{enemyTag: 'tag0', itemId: 'swift-boots'}]);
+
+    expect(listRepresentativeTeams(['tag0'], composeItems)).toEqual([[]]);
+});

@@ -7,7 +7,6 @@ import {findPreparation, getUsableTalentIds, isPreparationUsable} from 'core/pre
  * @property {string} spellId
  * @property {string | null} secondSpellId The next most played spell; null unless `spellId` is the measured one.
  * @property {boolean} isPrepared True when the emblem and spell come from a Preparation.
- * @property {boolean} hasPreparedTalents True when the talents do too.
  */
 
 /** Returns a spell other than the measured one only for a fallback build into or out of Jungle. */
@@ -43,16 +42,14 @@ export function composeLoadout({catalog, baseBuild, lane, preparations}) {
     const baseLoadout = getBaseLoadout(catalog.pack, baseBuild, lane);
     const preparation = findPreparation(preparations, {heroId: baseBuild.heroId, lane});
     if (preparation === undefined || !isPreparationUsable(catalog, preparation)) {
-        return {...baseLoadout, isPrepared: false, hasPreparedTalents: false};
+        return {...baseLoadout, isPrepared: false};
     }
-    const preparedTalentIds = getUsableTalentIds(catalog, preparation);
 
     return {
         emblemId: preparation.emblemId,
-        talentIds: preparedTalentIds ?? baseLoadout.talentIds,
+        talentIds: getUsableTalentIds(catalog, preparation) ?? baseLoadout.talentIds,
         spellId: preparation.spellId,
         secondSpellId: null,
         isPrepared: true,
-        hasPreparedTalents: preparedTalentIds !== null,
     };
 }

@@ -1,5 +1,5 @@
 import {BASE_ITEM_IDS} from 'test/factories';
-import {composeMiyaBuild, getItemIds, HEALER_RULE, PHYSICAL_RULE} from './counterFixture';
+import {composeMiyaBuild, getItemIds, HEALER_RULE, MAGIC_RULE, PHYSICAL_RULE} from './counterFixture';
 
 function createHeldItemRule(itemId, buyPosition) {
     return {...PHYSICAL_RULE, itemId, buyPosition};
@@ -61,4 +61,14 @@ it('does not flag an item that only returns to its base position', () => {
     const {items} = composeMiyaBuild({rules, enemyIds: ['estes', 'fanny']});
 
     expect(items[3]).toMatchObject({itemId: 'golden-staff', isMovedEarlier: false});
+});
+
+it('moves an item that several rules match with their highest weight', () => {
+    const rules = [
+        {...HEALER_RULE, buyPosition: 4},
+        createHeldItemRule('malefic-roar', 4),
+        {...MAGIC_RULE, itemId: 'sea-halberd', weight: 0.1},
+    ];
+
+    expect(composeMiyaBuild({rules, enemyIds: ['estes', 'fanny', 'eudora']}).items[3].itemId).toBe('sea-halberd');
 });

@@ -92,14 +92,12 @@ describe('preparation', () => {
     it('replaces the talents when it has its own', () => {
         expect(composePreparedBuild({lane: 'mid', talentIds: ['rupture', 'tenacity', 'killing-spree']})).toMatchObject({
             talentIds: ['rupture', 'tenacity', 'killing-spree'],
-            hasPreparedTalents: true,
         });
     });
 
     it("keeps the build's talents when it has none", () => {
         expect(composePreparedBuild({lane: 'mid'})).toMatchObject({
             talentIds: ['swift', 'weapon-master', 'quantum-charge'],
-            hasPreparedTalents: false,
         });
     });
 

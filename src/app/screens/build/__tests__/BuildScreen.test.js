@@ -60,7 +60,7 @@ describe('items', () => {
 describe('counter badges', () => {
     const counterRules = [
         createCounterRule({enemyTag: 'healer', itemId: 'sea-halberd', buyPosition: 3}),
-        createCounterRule({enemyTag: 'crowdControl', itemId: 'malefic-roar'}),
+        createCounterRule({enemyTag: 'crowdControl', itemId: 'malefic-roar', buyPosition: 4}),
     ];
 
     beforeEach(() => openBuild({draft: LING_DRAFT, pack: createPack({counterRules})}));
@@ -73,7 +73,11 @@ describe('counter badges', () => {
         expect(screen.getByText('Counter · Franco')).toHaveStyle({color: colors.text});
     });
 
-    it('says "Buy early" on a moved item', () => {
+    it('says "Buy early" on a moved base item', () => {
+        expect(getItemCard('Malefic Roar')).toHaveTextContent(/Buy early/);
+    });
+
+    it('says "Buy early" on a moved replacement', () => {
         expect(getItemCard('Sea Halberd')).toHaveTextContent(/3Sea Halberd.*Buy early/);
     });
 });
@@ -114,6 +118,10 @@ describe('with a preparation', () => {
 
     it('shows the prepared talents', () => {
         expect(screen.getByText('Killing Spree')).toBeOnTheScreen();
+    });
+
+    it('notes the preparation under both loadout entries', () => {
+        expect(screen.getAllByText('Your preparation')).toHaveLength(2);
     });
 
     it('omits the second spell', () => {
