@@ -48,13 +48,6 @@ const FULL_TEAM = createDraftState(
     ['jungle', 'gold', 'mid', 'exp', 'roam'],
 );
 
-function scrollToLastSuggestion(page) {
-    return page
-        .getByRole('button', {name: /^(Pick|Ban) [^,]+\./})
-        .last()
-        .scrollIntoViewIfNeeded();
-}
-
 export function listDraftScenes(t) {
     const selectBanTab = (page) => page.getByRole('tab', {name: t('suggestions.ban')}).tap();
 
@@ -63,9 +56,8 @@ export function listDraftScenes(t) {
         'draft-my-turn': {state: MY_TURN},
         draft: {state: PREPARED_DRAFT},
         'draft-my-heroes': {state: MY_HEROES_FIRST},
-        'draft-other-heroes': {state: MY_HEROES_FIRST, taps: [scrollToLastSuggestion]},
-        'draft-bans': {state: MY_HEROES_BANS, taps: [scrollToLastSuggestion]},
-        'draft-bans-long-names': {state: LONG_BANS, taps: [selectBanTab, scrollToLastSuggestion]},
+        'draft-bans': {state: MY_HEROES_BANS},
+        'draft-bans-long-names': {state: LONG_BANS, taps: [selectBanTab]},
         'draft-bans-complete': {state: LONG_NAMES, taps: [selectBanTab]},
         'draft-conflict': {state: FIXABLE_CONFLICT},
         'draft-conflict-no-fix': {state: UNFIXABLE_CONFLICT},

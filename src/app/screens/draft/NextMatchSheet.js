@@ -73,5 +73,5 @@ export function NextMatchSheet({onConfirm, onClose}) {
 const styles = StyleSheet.create({
     segments: {marginHorizontal: 0},
     buttons: {gap: spacing.sm, marginTop: spacing.sm},
-    button: {flexGrow: 1, minWidth: '40%'},
+    button: {flexGrow: 1, minWidth: '48%'},
 });
