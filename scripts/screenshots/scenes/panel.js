@@ -1,18 +1,11 @@
 import pack100 from '../../../test/fixtures/pack-1.0.0.json';
-import {
-    createDraftState,
-    createTrialState,
-    LONG_NAMES,
-    MID_DRAFT,
-    PREPARATIONS,
-    UNFIXABLE_CONFLICT,
-} from '../storedStates';
+import {createDraftState, LONG_NAMES, MID_DRAFT, PREPARATIONS, UNFIXABLE_CONFLICT} from '../storedStates';
+import {skipToExpiry, skipToLastMinutes} from '../trialSteps';
 
 const POOL = {
     heroPool: ['granger', 'melissa', 'popol-and-kupa', 'khufra', 'tigreal'],
     settings: {languageOverride: null, handleY: 0.5, rankBand: 'high', isHintDismissed: true, isMyHeroesFirst: true},
 };
-const EXPIRING = createTrialState(23.85);
 const BANS = ['hirara', 'marcel', 'sun', 'belerick', 'carmilla', 'obsidia', 'estes', 'nolan'];
 const ENEMIES = ['rafaela', 'lesley', 'fanny', 'luo-yi'];
 
@@ -31,6 +24,14 @@ const MY_TURN = createLobbyState(ALLIES, LANES, {firstPickGroup: 'allies'});
 const AFTER_MY_PICK = {...createLobbyState([...ALLIES, 'beatrix'], LANES), ...PREPARATIONS};
 const LONG_ENEMIES = ['esmeralda', 'guinevere', 'minsitthar', 'yi-sun-shin', 'gatotkaca'];
 
+function failStorageWrites(page) {
+    return page.evaluate(() => {
+        Storage.prototype.setItem = () => {
+            throw new Error('Storage is full');
+        };
+    });
+}
+
 export function listPanelScenes(t) {
     const lastEnemy = t('slot.enemies', {number: 5});
     const enterBans = t('panel.enterBans');
@@ -39,7 +40,7 @@ export function listPanelScenes(t) {
         panel: {state: MY_TURN},
         'panel-empty': {},
         'panel-ban-phase': {state: BAN_PHASE},
-        'panel-lane-filter': {state: {...MY_TURN, ...EXPIRING}, taps: [t('panel.laneFilter')]},
+        'panel-lane-filter': {state: MY_TURN, taps: [skipToLastMinutes, t('panel.laneFilter')]},
         'panel-after-my-pick': {state: AFTER_MY_PICK},
         'panel-open-lanes': {state: MID_DRAFT},
         'panel-conflict': {
@@ -49,31 +50,33 @@ export function listPanelScenes(t) {
                     ['jungle', 'jungle', 'mid', 'roam'],
                 ),
                 ...PREPARATIONS,
-                ...EXPIRING,
             },
+            taps: [skipToLastMinutes],
         },
         'panel-conflict-without-fix': {state: UNFIXABLE_CONFLICT},
         'panel-long-names': {state: createLobbyState(['valentina'], ['mid'], {enemies: LONG_ENEMIES, laneManual: []})},
         'panel-ten-bans': {state: createLobbyState(ALLIES, LANES, {bans: [...BANS, 'saber', 'kaja']})},
         'panel-team-full': {state: createLobbyState([...ALLIES, 'beatrix', 'khufra'], [...LANES, 'roam'])},
-        'panel-complete': {state: {...LONG_NAMES, ...EXPIRING}, taps: [t('tabs.Draft')]},
+        'panel-complete': {state: LONG_NAMES, taps: [skipToLastMinutes, t('tabs.Draft')]},
         'panel-complete-conflict': {
             state: createLobbyState([...ALLIES, 'beatrix', 'miya'], [...LANES, 'gold'], {
                 enemies: [...ENEMIES, 'chou'],
             }),
             taps: [t('tabs.Draft')],
         },
+        'panel-time-is-up': {state: MY_TURN, taps: [skipToExpiry]},
+        'panel-save-failed': {state: BAN_PHASE, taps: [failStorageWrites, /^Ban \w+\. /]},
         'panel-first-pack': {state: {...AFTER_MY_PICK, contentPack: {...pack100, version: 9999}}},
         'panel-picker': {state: BAN_PHASE, taps: [enterBans, 'Marcel', 'Sun', 'Belerick']},
-        'panel-picker-question': {state: {...BAN_PHASE, ...EXPIRING}, taps: [enterBans, t('panel.groups.enemies')]},
-        'panel-picker-initial': {state: {...MY_TURN, ...EXPIRING}, taps: [lastEnemy, /^L$/]},
+        'panel-picker-question': {state: BAN_PHASE, taps: [skipToLastMinutes, enterBans, t('panel.groups.enemies')]},
+        'panel-picker-initial': {state: MY_TURN, taps: [skipToLastMinutes, lastEnemy, /^L$/]},
         'panel-picker-long-name': {taps: [lastEnemy, 'P Q', 'Popol and Kupa']},
         'panel-picker-undo': {
-            state: {...MY_TURN, ...EXPIRING},
-            taps: [t('panel.chooseHero'), 'Popol and Kupa', t('common.undo')],
+            state: MY_TURN,
+            taps: [skipToLastMinutes, t('panel.chooseHero'), 'Popol and Kupa', t('common.undo')],
         },
-        'panel-bans': {state: {...MID_DRAFT, ...EXPIRING}, taps: [t('nextMatch.banCount', {count: 8})]},
-        'panel-reset': {state: {...AFTER_MY_PICK, ...EXPIRING}, taps: [t('common.reset')]},
+        'panel-bans': {state: MID_DRAFT, taps: [skipToLastMinutes, t('nextMatch.banCount', {count: 8})]},
+        'panel-reset': {state: AFTER_MY_PICK, taps: [skipToLastMinutes, t('common.reset')]},
         'panel-reset-empty': {taps: [t('common.reset')]},
     };
 }

@@ -32,6 +32,14 @@ function enterFreeHero(picker) {
     return getViewName(picker);
 }
 
+it('keeps the slot being replaced on a tap on its full team', () => {
+    const picker = openPicker('enemies 2', {enemies: PICK_IDS.slice(0, 5)});
+
+    picker.selectGroup('enemies');
+
+    expect(getViewName(picker)).toBe('enemies 2');
+});
+
 describe('during the bans', () => {
     it('advances to the next ban', () => {
         expect(enterFreeHero(openPicker('bans 0'))).toBe('bans 1');
@@ -140,7 +148,7 @@ describe('with a known first pick', () => {
     });
 
     it('moves to the first empty slot of the new order on a correction', () => {
-        const picker = openPicker('enemies 1', {firstPickGroup: 'allies', enemies: ['estes']});
+        const picker = openPicker('enemies 2', {firstPickGroup: 'allies', enemies: ['estes', 'ling']});
 
         picker.stateFirstPick('enemies');
 
@@ -237,6 +245,18 @@ describe('returns to the suggestions', () => {
 
     it.each(['enemies', 'bans'])('after a replacement among the %s', (slotGroup) => {
         expect(enterFreeHero(openPicker(`${slotGroup} 0`, {[slotGroup]: ['estes']}))).toBe('suggestions');
+    });
+
+    it('without the question after a tenth ban that follows the picks', () => {
+        const picker = openPicker('bans 9', {
+            bans: NINE_BANS,
+            allies: PICK_IDS.slice(0, 5),
+            enemies: PICK_IDS.slice(5),
+        });
+
+        picker.enterHero('ban-9');
+
+        expect(picker).toMatchObject({slot: null, asksFirstPick: false});
     });
 
     it('after the tenth pick', () => {
