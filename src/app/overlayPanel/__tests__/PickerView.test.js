@@ -1,5 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {createPack, HERO_OPTIONS} from 'test/factories';
+import {createPack, createTestCatalog, HERO_OPTIONS} from 'test/factories';
 import {pressButtons, pressControl, renderPanel, runAndSettle} from 'test/renderApp';
 import {renderSizedPanel} from 'test/renderSizedPanel';
 
@@ -67,6 +67,15 @@ it('keeps the tiles in position after a ban', async () => {
     await pressButtons('Fanny');
 
     expect(listTileNames()).toEqual(tileNames);
+});
+
+it('stays open when a new pack drops the hero that it just added', async () => {
+    const {store} = await renderPanel();
+    await pressButtons('Enter bans', 'Fanny');
+
+    await runAndSettle(() => store.actions.replaceCatalog(createTestCatalog({heroes: [{id: 'miya'}]})));
+
+    expect(listTileNames()).toEqual(['Miya']);
 });
 
 it('disables the tile of an entered ban', async () => {

@@ -7,12 +7,12 @@ import {usePanelLayout} from '../usePanelLayout';
 
 /** Names the slot being filled, and reports the latest change or explains the selected key. */
 export function PickerCaption({slot, selectedKey, lastChange}) {
-    const {t, getSlotName, getHeroName} = useLocalization();
+    const {t, getSlotName, getPackText} = useLocalization();
     const {isLandscape, isSmall} = usePanelLayout();
     const {slotName} = useSlot(slot);
     const initials = selectedKey?.split('').join('/');
 
-    function renderChange({type, slot: changedSlot, heroId}) {
+    function renderChange({type, slot: changedSlot, hero}) {
         return (
             <IconLabel
                 icon={type === 'added' ? 'check-bold' : 'undo-variant'}
@@ -20,7 +20,7 @@ export function PickerCaption({slot, selectedKey, lastChange}) {
                 variant={isSmall ? 'micro' : 'caption'}
                 color={type === 'added' ? 'positive' : 'accent'}
                 label={t(`panel.changes.${type}`, {
-                    hero: heroId && getHeroName(heroId),
+                    hero: hero && getPackText(hero.names),
                     slot: getSlotName(changedSlot).toLowerCase(),
                 })}
             />

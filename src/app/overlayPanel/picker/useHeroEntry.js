@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {useActions, useDraft} from 'app/store';
+import {useActions, useCatalog, useDraft} from 'app/store';
 import {findUndoneChange, getStepAfterFirstPick, getStepAfterGroup, getStepAfterHero} from 'core/entry';
 
 /**
@@ -8,6 +8,7 @@ import {findUndoneChange, getStepAfterFirstPick, getStepAfterGroup, getStepAfter
  */
 export function useHeroEntry(initialSlot, onFinish) {
     const {setHero, setFirstPickGroup, endBans, undoDraftChange} = useActions();
+    const {heroesById} = useCatalog();
     const draft = useDraft();
     const [entry, setEntry] = useState({slot: initialSlot});
     const {slot} = entry;
@@ -25,12 +26,12 @@ export function useHeroEntry(initialSlot, onFinish) {
 
     function enterHero(heroId) {
         const step = getStepAfterHero({previousDraft: draft, draft: setHero({...slot, heroId}), slot});
-        applyStep(step, {type: 'added', slot, heroId});
+        applyStep(step, {type: 'added', slot, hero: heroesById.get(heroId)});
     }
 
     function undoEntry() {
-        const lastChange = findUndoneChange({previousDraft: draft, draft: undoDraftChange(), slot});
-        setEntry({slot: lastChange.slot, lastChange});
+        const change = findUndoneChange({previousDraft: draft, draft: undoDraftChange(), slot});
+        setEntry({slot: change.slot, lastChange: {...change, hero: heroesById.get(change.heroId)}});
     }
 
     return {
