@@ -18,6 +18,8 @@ export function SwipeToDelete({onDelete, children}) {
         transform: [{translateX: offset.get()}],
         backgroundColor: offset.get() < 0 ? SWIPED_ROW_COLOR : 'transparent',
     }));
+    // At rest the area lies beside the row, where a screen's side inset would show it.
+    const deleteAreaStyle = useAnimatedStyle(() => ({opacity: offset.get() < 0 ? 1 : 0}));
     const swipeGesture = usePanGesture({
         activeOffsetX: -TOUCH_SLOP,
         failOffsetY: [-TOUCH_SLOP, TOUCH_SLOP],
@@ -31,15 +33,15 @@ export function SwipeToDelete({onDelete, children}) {
     });
 
     return (
-        <GestureDetector gesture={swipeGesture} touchAction="pan-y">
+        <GestureDetector gesture={swipeGesture}>
             <Animated.View style={rowStyle}>
                 {children}
-                <View aria-hidden style={styles.deleteArea}>
+                <Animated.View aria-hidden style={[styles.deleteArea, deleteAreaStyle]}>
                     <View style={[layout.center, styles.deleteLabel]}>
                         <Icon name="trash-can-outline" size={iconSizes.xl} color="text" />
                         <Text variant="label">{t('common.delete')}</Text>
                     </View>
-                </View>
+                </Animated.View>
             </Animated.View>
         </GestureDetector>
     );
