@@ -20,7 +20,9 @@ const MY_HEROES = {
 const LONGEST_NAMES = {
     ...createEntry('popol-and-kupa', 'gold', 'retribution', LONGEST_TALENT_IDS),
     ...createEntry('minsitthar', 'jungle', 'vengeance', LONGEST_TALENT_IDS),
-    heroPool: ['esmeralda', 'gatotkaca', 'yi-sun-shin'],
+    ...createEntry('gatotkaca', 'roam', 'revitalize'),
+    ...createEntry('esmeralda', 'exp', 'flameshot'),
+    heroPool: ['yi-sun-shin'],
 };
 
 export function listPreparationScenes(t) {

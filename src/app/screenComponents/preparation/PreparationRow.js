@@ -7,6 +7,9 @@ import {getUsableTalentIds} from 'core/preparation';
 import {CaptionedIcon} from './CaptionedIcon';
 import {SwipeToDelete} from './SwipeToDelete';
 
+/** The longest one-word hero name fills its column on a 320 dp screen at this scale. */
+const MAX_NAME_FONT_SCALE = 1.1;
+
 /** A tap calls `onEdit(preparation)`, and a swipe deletes the entry. */
 export function PreparationRow({preparation, onEdit}) {
     const {t, getName, getHeroName} = useLocalization();
@@ -33,7 +36,9 @@ export function PreparationRow({preparation, onEdit}) {
                 style={[layout.tightRow, styles.row]}>
                 <GameIcon kind="hero" iconKey={catalog.heroesById.get(heroId).iconKey} size={gameIconSizes.large} />
                 <View style={styles.lines}>
-                    <Text variant="name">{getHeroName(heroId)}</Text>
+                    <Text variant="name" maxFontScale={MAX_NAME_FONT_SCALE}>
+                        {getHeroName(heroId)}
+                    </Text>
                     <IconLabel icon={LANE_ICONS[lane]} variant="label" color="ally" label={t(`lanes.${lane}`)} />
                     {talentsNote && (
                         <Text variant="caption" color="secondary">
@@ -54,7 +59,7 @@ const styles = StyleSheet.create({
         minHeight: 76,
         paddingVertical: spacing.sm,
         paddingLeft: spacing.lg,
-        paddingRight: spacing.sm,
+        paddingRight: spacing.xs,
         borderBottomWidth: 1,
         borderBottomColor: colors.divider,
     },
