@@ -70,3 +70,15 @@ test.describe('a scrolled Tier List', () => {
         });
     }
 });
+
+test('returns a scrolled picker to the top after a change of role', async ({page}) => {
+    const firstHeading = page.getByRole('heading', {name: 'Likely'});
+    await openPreview(page);
+    await tapControls(page, 'Enemy 1');
+    await page.getByRole('button', {name: 'Zilong'}).last().scrollIntoViewIfNeeded();
+    await expect(firstHeading).not.toBeInViewport();
+
+    await tapControls(page, 'Fighter');
+
+    await expect(firstHeading).toBeInViewport();
+});

@@ -28,6 +28,12 @@ it('favours the lanes that the enemy lacks', () => {
     expect(rankHeroIds({slotGroup: 'enemies'}, {enemies: ['miya']})).toEqual(['fanny', 'kagura', 'layla']);
 });
 
+it('favours the lanes that my team lacks', () => {
+    const heroIds = rankHeroIds({slotGroup: 'allies', slotIndex: 1}, {allies: ['miya'], allyLanes: ['gold']});
+
+    expect(heroIds).toEqual(['fanny', 'kagura', 'layla']);
+});
+
 it('favours the lane of the ally slot', () => {
     expect(rankHeroIds({slotGroup: 'allies', slotIndex: 0}, {allyLanes: ['mid']})[0]).toBe('kagura');
 });

@@ -52,6 +52,7 @@ describe('searchHeroes', () => {
         ['forgives a typo in a later word', 'zhomg', ['yu-zhong']],
         ['forgives a typo in each word', 'popl and kuppaa', ['popol-and-kupa']],
         ['forgives no typo in two letters', 'hk', []],
+        ['forgives no two vowels in a short prefix', 'moun', []],
         ['adds no typo match to a prefix match', 'yin', ['yin']],
         ['matches nothing by the initial of an unknown name', 'k nobody', []],
         ['matches nothing for another script', '英雄', []],
@@ -87,6 +88,27 @@ describe('searchHeroes', () => {
         expect(searchRoster([prefixMatchId, heroId], query)).toEqual([prefixMatchId, heroId]);
     });
 
+    it('ranks an alias between an exact name and a prefix', () => {
+        const heroes = [
+            {id: 'leo'},
+            {id: 'leofric'},
+            {id: 'leomord', aliases: ['Leo']},
+            {id: 'akai', aliases: ['Leo']},
+        ];
+
+        const results = searchHeroes({catalog: createTestCatalog({heroes}), query: 'leo'});
+
+        expect(getIds(results)).toEqual(['leo', 'akai', 'leomord', 'leofric']);
+    });
+
+    it('ranks the start of a name before the start of a later word', () => {
+        expect(searchRoster(['yu-zhong', 'zhask'], 'zh')).toEqual(['zhask', 'yu-zhong']);
+    });
+
+    it('searches for a conjunction that is the first word', () => {
+        expect(searchRoster(['badang', 'miya'], 'dan')).toEqual(['badang']);
+    });
+
     it('matches the start of a name by sound', () => {
         expect(searchRoster(['carmilla', 'karina'], 'kar')).toEqual(['karina', 'carmilla']);
     });
@@ -103,11 +125,11 @@ describe('searchHeroes', () => {
     });
 
     it('ranks a typo in a whole name before one in a prefix', () => {
-        expect(searchRoster(['hanabi', 'nana'], 'mana')).toEqual(['nana', 'hanabi']);
+        expect(searchRoster(['ibiara', 'ixia'], 'imia')).toEqual(['ixia', 'ibiara']);
     });
 
     it('forgives a typo in a name spelled by sound', () => {
-        expect(searchRoster(['beatrix'], 'beatrykk')).toEqual(['beatrix']);
+        expect(searchRoster(['khufra'], 'kuffrs')).toEqual(['khufra']);
     });
 
     it('ranks a wrong vowel before a wrong consonant', () => {

@@ -1,4 +1,5 @@
 import {screen, within} from '@testing-library/react-native';
+import {RateBar} from 'app/components';
 import {createCatalog} from 'core/content';
 import {createDraft, createPack, createPreparation, createVersion1Pack} from 'test/factories';
 import {pressButtons, pressControl, renderApp, runAndSettle} from 'test/renderApp';
@@ -55,6 +56,12 @@ describe('a hero with every kind of data', () => {
 
     it("reads out a rank band's rates by name", () => {
         expect(screen.getByLabelText('Low, Epic, Tier S, Win 53.6%, Pick 1.0%, Ban 1.0%')).toBeOnTheScreen();
+    });
+
+    it("fills the bar of the pack's highest win rate", () => {
+        const [winRateBar] = within(screen.getByLabelText(/^Low, Epic, Tier/)).UNSAFE_getAllByType(RateBar);
+
+        expect(winRateBar.props.share).toBe(1);
     });
 
     it('lists the six heroes that it counters by the most points', () => {

@@ -1,7 +1,7 @@
 import {Keyboard} from 'react-native';
 import {fireEvent, screen} from '@testing-library/react-native';
 import {CornerMark, RateBar} from 'app/components';
-import {createPack, createVersion1Pack, HERO_OPTIONS} from 'test/factories';
+import {createPack, createPreparation, createVersion1Pack, HERO_OPTIONS} from 'test/factories';
 import {pressButtons, pressControl, renderApp, runAndSettle} from 'test/renderApp';
 
 const ALICE = {id: 'alice', roles: ['tank', 'mage'], lanes: ['exp'], tiersByBand: {low: 'S'}, winRate: 53};
@@ -167,6 +167,14 @@ describe('the Tier List', () => {
 
         expect(screen.getByRole('button', {name: 'Your rank, Low, Epic'})).toBeOnTheScreen();
     });
+});
+
+it('lists a hero under a lane that I prepared it for', async () => {
+    await openTierList({preparations: [createPreparation({heroId: 'miya', lane: 'jungle'})]});
+
+    await selectLane('Jungle');
+
+    expect(getRowNames()).toEqual(['Fanny', 'Ling', 'Miya']);
 });
 
 it('uses a decimal comma in Indonesian', async () => {
