@@ -1,4 +1,4 @@
-import {composeBuild} from 'core/build';
+import {composeMyBuild} from 'core/match';
 import {getAccessStatus} from 'core/overlayAccess';
 import {listUsablePreparations} from 'core/preparation';
 import {useAppState, useCatalog, useDraftContext} from './storeHooks';
@@ -14,11 +14,8 @@ export function useUsablePreparations() {
 export function useMyBuild() {
     const {catalog, draft} = useDraftContext();
     const preparations = useAppState((state) => state.preparations);
-    const heroId = draft.allies[draft.myIndex];
-    const lane = draft.allyLanes[draft.myIndex];
-    const enemyIds = draft.enemies;
 
-    return heroId === null ? null : composeBuild({catalog, heroId, lane, enemyIds, preparations});
+    return composeMyBuild({catalog, draft, preparations});
 }
 
 export function useAccessStatus() {
