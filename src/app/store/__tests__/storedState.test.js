@@ -1,7 +1,7 @@
 import {createDraft, createPack} from 'test/factories';
 import releasedPack from 'test/fixtures/pack-1.0.0.json';
 import {createTestServices, flushPromises, startStore} from 'test/startStore';
-import storageOfFirstRelease from './storageFormatVersion1.json';
+import storageOfFirstRelease from './storageRelease1.0.0.json';
 import storageWithHeroPool from './storageRelease1.1.0.json';
 
 function createServicesWith(envelopesByKey) {
