@@ -1,14 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 import {Icon} from 'app/components';
 import {HeroCard} from 'app/components/hero';
-import {useCatalog} from 'app/store';
 import {colors, iconSizes, layout, radius} from 'app/theme';
 import {usePanelLayout} from './usePanelLayout';
 
 /** Fills its parent with a hero's icon and name, starred when it is one of my heroes. */
-export function HeroTile({heroId, isMyHero}) {
+export function HeroTile({hero, isMyHero}) {
     const {isSmall} = usePanelLayout();
-    const hero = useCatalog().heroesById.get(heroId);
 
     return (
         <>

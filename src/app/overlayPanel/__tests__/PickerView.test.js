@@ -86,6 +86,14 @@ it('disables the tile of an entered ban', async () => {
     expect(getButton('Fanny, Banned')).toBeDisabled();
 });
 
+it('disables a picked hero under its initial', async () => {
+    await renderPanel({draft: {enemies: ['fanny']}});
+
+    await pressButtons('Enemy 2, empty', 'F');
+
+    expect(getButton('Fanny, Enemy')).toBeDisabled();
+});
+
 it('leads the tiles for my slot with my heroes', async () => {
     await renderPanel({poolHeroIds: ['atlas']});
 

@@ -1,6 +1,7 @@
 import {FlatList, StyleSheet} from 'react-native';
-import {useCatalog} from 'app/store';
+import {useCatalog, useDraft} from 'app/store';
 import {spacing} from 'app/theme';
+import {indexSlotGroupsByHeroId} from 'core/draft';
 import {LIKELY_TILE_COUNT, listHeroesForKey} from 'core/search';
 import {usePanelLayout} from '../usePanelLayout';
 import {PickerTile} from './PickerTile';
@@ -9,6 +10,7 @@ import {PickerTile} from './PickerTile';
 export function KeyTiles({selectedKey, myHeroes, onSelectHero}) {
     const {isLandscape} = usePanelLayout();
     const catalog = useCatalog();
+    const slotGroupsByHeroId = indexSlotGroupsByHeroId(useDraft());
     const columnCount = isLandscape ? 6 : 3;
 
     return (
@@ -18,7 +20,8 @@ export function KeyTiles({selectedKey, myHeroes, onSelectHero}) {
             numColumns={columnCount}
             renderItem={({item: hero}) => (
                 <PickerTile
-                    heroId={hero.id}
+                    hero={hero}
+                    slotGroup={slotGroupsByHeroId.get(hero.id)}
                     isMyHero={myHeroes?.has(hero.id)}
                     onSelectHero={onSelectHero}
                     style={isLandscape ? styles.landscapeTile : styles.portraitTile}

@@ -1,6 +1,7 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useDraftContext} from 'app/store';
 import {layout, spacing} from 'app/theme';
+import {indexSlotGroupsByHeroId} from 'core/draft';
 import {listTileHeroes} from 'core/entry';
 import {usePanelLayout} from '../usePanelLayout';
 import {PickerTile} from './PickerTile';
@@ -8,11 +9,13 @@ import {PickerTile} from './PickerTile';
 export function LikelyTiles({slot, myHeroes, onSelectHero}) {
     const {isLandscape} = usePanelLayout();
     const draftContext = useDraftContext();
+    const slotGroupsByHeroId = indexSlotGroupsByHeroId(draftContext.draft);
 
     const tiles = listTileHeroes({...draftContext, slot, myHeroes}).map((hero) => (
         <PickerTile
             key={hero.id}
-            heroId={hero.id}
+            hero={hero}
+            slotGroup={slotGroupsByHeroId.get(hero.id)}
             isMyHero={myHeroes?.has(hero.id)}
             onSelectHero={onSelectHero}
             style={isLandscape ? styles.landscapeTile : styles.portraitTile}

@@ -1,12 +1,14 @@
 import {StyleSheet, View} from 'react-native';
 import {Touchable} from 'app/components';
 import {useLocalization} from 'app/i18n';
+import {useCatalog} from 'app/store';
 import {layout} from 'app/theme';
 import {HeroTile} from '../HeroTile';
 import {ActionMark} from './ActionMark';
 
 export function SideTile({kind, heroId, isMyHero, onSelectHero, style}) {
     const {t, getHeroName} = useLocalization();
+    const hero = useCatalog().heroesById.get(heroId);
 
     return (
         <Touchable
@@ -14,7 +16,7 @@ export function SideTile({kind, heroId, isMyHero, onSelectHero, style}) {
             onPress={() => onSelectHero(heroId)}
             style={style}>
             <View style={layout.fill}>
-                <HeroTile heroId={heroId} isMyHero={isMyHero} />
+                <HeroTile hero={hero} isMyHero={isMyHero} />
                 {kind === 'ban' && <ActionMark kind={kind} style={styles.mark} />}
             </View>
         </Touchable>
