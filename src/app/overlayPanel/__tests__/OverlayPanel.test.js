@@ -136,6 +136,14 @@ describe.each(['landscape', 'portrait'])('in %s', (sizeName) => {
     });
 });
 
+it('shows a lane conflict in the complete draft', async () => {
+    await renderPanel({draft: {...TEN_PICKS, allyLanes: ['gold', 'roam', 'mid', 'jungle', 'roam']}});
+
+    await pressButtons('Draft');
+
+    expect(getButton('Roam lane conflict. Move Chou to EXP')).toBeOnTheScreen();
+});
+
 it('opens on the draft view after a Reset in the app', async () => {
     const {store} = await renderPanel({draft: TEN_PICKS});
 

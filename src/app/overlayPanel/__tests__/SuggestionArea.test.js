@@ -155,6 +155,24 @@ it('says that a ban counters one of my heroes', async () => {
     expect(listRowTexts(/^Ban Khufra/)).toContain('Counters your Layla');
 });
 
+it('returns to the pick list after a tenth ban from the swapped list', async () => {
+    const bans = HERO_OPTIONS.slice(0, 9).map(({id}) => id);
+    await renderPanel({draft: {bans, areBansEnded: true}});
+
+    await pressButtons('Show ban suggestions', /^Ban Khufra/);
+
+    expect(getFirstPickRow()).toHaveAccessibleName(/^Pick Franco/);
+});
+
+it('shortens a fix that is too long for a small panel', async () => {
+    const pack = createPack({heroes: [...HERO_OPTIONS, {id: 'hero-with-a-long-name', lanes: ['exp', 'jungle']}]});
+    const draft = {allies: ['hero-with-a-long-name', 'terizla'], allyLanes: ['exp', 'exp']};
+
+    await renderSizedPanel('small', {pack, draft});
+
+    expect(screen.getByText('Fix lanes')).toBeOnTheScreen();
+});
+
 it('has no "My heroes first" switch without heroes', async () => {
     await renderPanel();
 

@@ -1,6 +1,5 @@
 import {useState} from 'react';
-import {View} from 'react-native';
-import {RetainedView} from 'app/components';
+import {StyleSheet, View} from 'react-native';
 import {useMyHeroes} from 'app/hooks/useMyHeroes';
 import {useAppState} from 'app/store';
 import {layout} from 'app/theme';
@@ -26,9 +25,9 @@ export function HeroChooser({slot, lastChange, onSelectHero}) {
         <>
             <PickerCaption slot={slot} selectedKey={selectedKey} lastChange={lastChange} />
             <View style={layout.fill}>
-                <RetainedView isHidden={selectedKey !== null}>
+                <View style={selectedKey ? styles.hidden : layout.fill}>
                     <LikelyTiles slot={slot} myHeroes={starredHeroes} onSelectHero={selectHero} />
-                </RetainedView>
+                </View>
                 {selectedKey && (
                     <KeyTiles selectedKey={selectedKey} myHeroes={starredHeroes} onSelectHero={selectHero} />
                 )}
@@ -37,3 +36,7 @@ export function HeroChooser({slot, lastChange, onSelectHero}) {
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    hidden: {display: 'none'},
+});
