@@ -46,7 +46,7 @@ test.describe('a scrolled Tier List', () => {
         role: (page) => tapControls(page, 'Fighter'),
         lane: (page) => tapControls(page, 'Lane', 'Jungle'),
         query: (page) => page.getByRole('textbox').fill('an'),
-        sort: (page) => tapControls(page, 'Sort by Ban'),
+        sort: (page) => tapControls(page, 'Sort by Win'),
         'rank band': (page) => tapControls(page, 'Low'),
         'rank band on the Draft tab': (page) => tapControls(page, 'Draft', 'Your rank', 'Low', 'Tier List'),
     };
