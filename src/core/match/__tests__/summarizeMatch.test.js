@@ -12,6 +12,7 @@ const PACK_OPTIONS = {
         {id: 'layla', lanes: ['gold'], counterPoints: {miya: 2.9}},
         {id: 'bruno', lanes: ['gold']},
         {id: 'fanny', lanes: ['jungle']},
+        {id: 'rafaela', lanes: ['roam'], tags: ['healer', 'crowdControl']},
     ],
 };
 const ENEMY_IDS = ['ling', 'estes', 'terizla', 'valir', 'layla'];
@@ -109,6 +110,12 @@ describe('lane opponent', () => {
         ['no item', 'ling', []],
     ])('can be countered by %s', (_, laneOpponentId, expectedItemIds) => {
         expect(summarizeDraft({laneOpponentId}).laneOpponent.counterItemIds).toEqual(expectedItemIds);
+    });
+
+    it('lists an item of the build before an item to consider', () => {
+        const {laneOpponent} = summarizeDraft({enemies: ENEMY_IDS.with(1, 'rafaela'), laneOpponentId: 'rafaela'});
+
+        expect(laneOpponent.counterItemIds).toEqual(['sea-halberd', 'tough-boots']);
     });
 });
 

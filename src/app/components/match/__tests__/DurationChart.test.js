@@ -34,6 +34,17 @@ it.each([
     expect(screen.getAllByRole('img')[bucketIndex]).toHaveTextContent(expectedText);
 });
 
+it('omits the percent sign from the figures of two series', async () => {
+    const series = [
+        {slotGroup: 'allies', label: 'Us', winRates: [58, 46]},
+        {slotGroup: 'enemies', label: 'Enemy', winRates: [51, 52]},
+    ];
+
+    await renderWithStore(<DurationChart startMinutes={[10, 12]} series={series} height={56} barWidth={19} />);
+
+    expect(screen.getByText('58.0')).toBeOnTheScreen();
+});
+
 it.each([
     ['top', [58, 46], '58%'],
     ['bottom', [52, 41], '41%'],

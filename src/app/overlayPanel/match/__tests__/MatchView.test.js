@@ -45,6 +45,15 @@ it('offers the matchup page without the other allies', async () => {
     expect(screen.getByRole('tab', {name: 'Matchup'})).toBeSelected();
 });
 
+it('goes back to the build from the matchup page', async () => {
+    await renderPanel({draft: MATCH_DRAFT});
+    await pressControl('tab', 'Matchup');
+
+    await pressControl('tab', 'Build');
+
+    expect(screen.getByText('Windtalker')).toBeOnTheScreen();
+});
+
 describe('when the app changes the draft', () => {
     function clearSlot(store, slotGroup, slotIndex) {
         return runAndSettle(() => store.actions.clearSlot({slotGroup, slotIndex}));

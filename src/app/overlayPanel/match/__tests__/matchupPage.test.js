@@ -1,4 +1,5 @@
 import {screen, within} from '@testing-library/react-native';
+import {colors} from 'app/theme';
 import {createVersion1Pack} from 'test/factories';
 import {createPackWithOptions, DURATION_SENTENCE_CASES, MATCH_DRAFT} from 'test/matchFixture';
 import {pressButtons, pressControl} from 'test/renderApp';
@@ -41,6 +42,21 @@ describe.each(['landscape', 'portrait'])('in a %s panel', (sizeName) => {
         expect(rows[rowIndex]).toHaveTextContent(expectedText);
     });
 
+    it.each([
+        ['+3.4', 'positive'],
+        ['−2.1', 'enemy'],
+    ])('draws %s in the colour "%s"', async (figure, colorToken) => {
+        await openMatchup();
+
+        expect(screen.getByText(figure)).toHaveStyle({color: colors[colorToken]});
+    });
+
+    it('labels the figures as points', async () => {
+        await openMatchup();
+
+        expect(screen.getByText('Points')).toBeOnTheScreen();
+    });
+
     describe('after a tap on another enemy', () => {
         let services;
 
@@ -51,6 +67,10 @@ describe.each(['landscape', 'portrait'])('in a %s panel', (sizeName) => {
 
         it('shows the points of the new opponent', () => {
             expect(getOpponentText('−2.1')).toBeOnTheScreen();
+        });
+
+        it('shows its damage type when no item counters it', () => {
+            expect(getOpponentText('Magic damage')).toBeOnTheScreen();
         });
 
         it('drops "Likely"', () => {

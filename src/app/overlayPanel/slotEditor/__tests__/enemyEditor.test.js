@@ -24,6 +24,18 @@ describe.each(['small', 'portrait'])('in a %s panel', (sizeName) => {
         expect(screen.getByRole('button', {name: expectedName})).toBeOnTheScreen();
     });
 
+    it('hints that a tap picks', async () => {
+        await openEditor();
+
+        expect(screen.getByText('Tap a hero to pick it')).toBeOnTheScreen();
+    });
+
+    it.each(['This is my hero', 'Automatic', 'Next ally'])('omits the ally’s "%s"', async (name) => {
+        await openEditor({draft: {allyLanes: ['gold'], laneManual: [true]}});
+
+        expect(screen.queryByRole('button', {name})).toBeNull();
+    });
+
     it('picks a counter into the slot of its lane', async () => {
         const getDraft = await openEditor({draft: {allyLanes: [null, null, 'roam'], laneManual: [false, false, true]}});
 

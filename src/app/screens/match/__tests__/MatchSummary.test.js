@@ -1,4 +1,5 @@
 import {screen, within} from '@testing-library/react-native';
+import {colors} from 'app/theme';
 import {createPreparation, createVersion1Pack} from 'test/factories';
 import {createPackWithOptions, DURATION_SENTENCE_CASES, MATCH_DRAFT} from 'test/matchFixture';
 import {pressButtons, pressControl, renderApp} from 'test/renderApp';
@@ -54,6 +55,18 @@ describe('the build card', () => {
         expect(getBuildCard().queryByText('Your preparation')).toBeNull();
     });
 
+    it('names a replacement in gold', async () => {
+        await openMatchTab();
+
+        expect(getBuildCard().getByText('Sea Halberd')).toHaveStyle({color: colors.accent});
+    });
+
+    it('says when the build is that of another lane', async () => {
+        await openMatchTab({draft: {...MATCH_DRAFT, allyLanes: ['exp', 'gold', 'roam', 'mid', 'jungle']}});
+
+        expect(getBuildCard().getByText(/This is the Roam build/)).toBeOnTheScreen();
+    });
+
     it('opens Build', async () => {
         await openMatchTab();
 
@@ -96,6 +109,10 @@ describe('choosing another lane opponent', () => {
 
     it('closes the sheet', () => {
         expect(screen.queryByText('Who is in your lane?')).toBeNull();
+    });
+
+    it('shows its relation to me', () => {
+        expect(getOpponentCard().getByText('Counters you')).toBeOnTheScreen();
     });
 
     it('shows its points', () => {
