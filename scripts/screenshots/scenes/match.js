@@ -1,7 +1,6 @@
 import releasedPack from '../../../test/fixtures/pack-1.0.0.json';
 import {
     createDraftState,
-    createTrialState,
     FALLBACK_BUILD,
     FIXABLE_CONFLICT,
     LONG_NAMES,
@@ -9,9 +8,9 @@ import {
     PREPARATIONS,
     PREPARED_DRAFT,
 } from '../storedStates';
+import {skipToLastMinutes} from '../trialSteps';
 
 const VERSION_1_PACK = {contentPack: {...releasedPack, version: 9999}};
-const TIME_BAR = createTrialState(23.8);
 const ALLY_LANES = ['mid', 'jungle', 'gold', 'exp', 'roam'];
 
 const MATCH = {
@@ -25,45 +24,29 @@ const PARTIAL_TEAM = createDraftState([null, 'yi-sun-shin', 'beatrix'], [null, '
     enemies: ['popol-and-kupa', 'guinevere', 'floryn', 'minsitthar', 'gatotkaca'],
 });
 
-const LONG_NAME_MATCH = {...TIME_BAR, draft: {...PARTIAL_TEAM.draft, laneOpponentId: 'popol-and-kupa'}};
+const LONG_NAME_MATCH = {draft: {...PARTIAL_TEAM.draft, laneOpponentId: 'popol-and-kupa'}};
 
-const TANK_MATCH = {
-    ...TIME_BAR,
-    ...createDraftState([null, 'gatotkaca'], [null, 'roam'], {
-        enemies: ['popol-and-kupa', 'esmeralda', 'floryn', 'yi-sun-shin', 'eudora'],
-    }),
-};
+const TANK_MATCH = createDraftState([null, 'gatotkaca'], [null, 'roam'], {
+    enemies: ['popol-and-kupa', 'esmeralda', 'floryn', 'yi-sun-shin', 'eudora'],
+});
 
-const SIX_COUNTER_ITEMS = {
-    ...TIME_BAR,
-    ...createDraftState([null, 'johnson'], [null, 'roam'], {
-        enemies: ['wanwan', 'khaleed', 'harley', 'layla', 'alucard'],
-        bans: [],
-    }),
-};
+const SIX_COUNTER_ITEMS = createDraftState([null, 'johnson'], [null, 'roam'], {
+    enemies: ['wanwan', 'khaleed', 'harley', 'layla', 'alucard'],
+    bans: [],
+});
 
-const FIVE_BURST_ENEMIES = {
-    ...TIME_BAR,
-    ...createDraftState([null, 'lunox'], [null, 'mid'], {
-        enemies: ['nolan', 'suyou', 'benedetta', 'melissa', 'popol-and-kupa'],
-        bans: [],
-    }),
-};
+const FIVE_BURST_ENEMIES = createDraftState([null, 'lunox'], [null, 'mid'], {
+    enemies: ['nolan', 'suyou', 'benedetta', 'melissa', 'popol-and-kupa'],
+    bans: [],
+});
 
-const FALLBACK_MATCH = {
-    ...TIME_BAR,
-    draft: {...FALLBACK_BUILD.draft, enemies: LONG_NAMES.draft.enemies},
-};
+const FALLBACK_MATCH = {draft: {...FALLBACK_BUILD.draft, enemies: LONG_NAMES.draft.enemies}};
 
-const CROWDED_LANE = {
-    ...TIME_BAR,
-    ...createDraftState(['yi-sun-shin', 'lancelot', 'popol-and-kupa'], ['jungle', 'jungle', 'jungle'], {
-        laneManual: [false, false, true],
-    }),
-};
+const CROWDED_LANE = createDraftState(['yi-sun-shin', 'lancelot', 'popol-and-kupa'], ['jungle', 'jungle', 'jungle'], {
+    laneManual: [false, false, true],
+});
 
 const LESLEY_DRAFT = {
-    ...TIME_BAR,
     heroPool: ['popol-and-kupa'],
     ...createDraftState(['ling', null, 'terizla', 'kagura'], ['jungle', null, 'exp', 'mid'], {
         enemies: ['lesley'],
@@ -78,6 +61,10 @@ const LESLEY_COUNTERS_BANNED = {
         bans: releasedPack.heroMeta.filter(({counters}) => counters.includes('lesley')).map(({heroId}) => heroId),
     }),
 };
+
+function undoInApp(page) {
+    return page.locator('#phone').getByRole('button', {name: 'Undo'}).dispatchEvent('click');
+}
 
 function listAppScenes(t) {
     const matchTab = /^Match$/;
@@ -99,17 +86,21 @@ function listMatchViewScenes(t) {
     return {
         'panel-build': {state: MATCH},
         'panel-build-mid-draft': {state: PREPARED_DRAFT, taps: [buildStrip]},
-        'panel-build-long-names': {state: LONG_NAME_MATCH, taps: [buildStrip]},
-        'panel-build-six-counters': {state: SIX_COUNTER_ITEMS, taps: [buildStrip]},
-        'panel-build-fallback': {state: FALLBACK_MATCH, taps: [buildStrip]},
+        'panel-build-long-names': {state: LONG_NAME_MATCH, taps: [skipToLastMinutes, buildStrip]},
+        'panel-build-six-counters': {state: SIX_COUNTER_ITEMS, taps: [skipToLastMinutes, buildStrip]},
+        'panel-build-fallback': {state: FALLBACK_MATCH, taps: [skipToLastMinutes, buildStrip]},
         'panel-build-pack-1': {state: {...MATCH, ...VERSION_1_PACK}},
+        'panel-build-no-hero': {state: MY_TURN, taps: [/^Pick .+\. /, buildStrip, undoInApp]},
         'panel-matchup': {state: MATCH, taps: [matchupTab]},
-        'panel-matchup-long-names': {state: LONG_NAME_MATCH, taps: [buildStrip, matchupTab]},
-        'panel-matchup-tank': {state: TANK_MATCH, taps: [buildStrip, matchupTab]},
+        'panel-matchup-long-names': {state: LONG_NAME_MATCH, taps: [skipToLastMinutes, buildStrip, matchupTab]},
+        'panel-matchup-tank': {state: TANK_MATCH, taps: [skipToLastMinutes, buildStrip, matchupTab]},
         'panel-matchup-pack-1': {state: {...MATCH, ...VERSION_1_PACK}, taps: [matchupTab]},
         'panel-item': {state: MATCH, taps: ['Sea Halberd']},
-        'panel-item-boots': {state: TANK_MATCH, taps: [buildStrip, /Boots/]},
-        'panel-item-five-enemies': {state: FIVE_BURST_ENEMIES, taps: [buildStrip, /, Counters Benedetta/]},
+        'panel-item-boots': {state: TANK_MATCH, taps: [skipToLastMinutes, buildStrip, /Boots/]},
+        'panel-item-five-enemies': {
+            state: FIVE_BURST_ENEMIES,
+            taps: [skipToLastMinutes, buildStrip, /, Counters Benedetta/],
+        },
         'panel-item-also-consider': {state: MATCH, taps: [(page) => page.getByText(/^vs /).first().tap()]},
         'panel-item-pack-1': {state: {...MATCH, ...VERSION_1_PACK}, taps: ['Sea Halberd']},
     };
@@ -122,11 +113,11 @@ function listSlotEditorScenes(t) {
 
     return {
         'panel-slot-editor': {state: FIXABLE_CONFLICT, taps: [thirdAlly]},
-        'panel-slot-editor-long-names': {state: CROWDED_LANE, taps: [thirdAlly]},
+        'panel-slot-editor-long-names': {state: CROWDED_LANE, taps: [skipToLastMinutes, thirdAlly]},
         'panel-slot-editor-empty': {state: MY_TURN, taps: [t('panel.lanes')]},
         'panel-enemy-editor': {state: MY_TURN, taps: [thirdEnemy]},
-        'panel-enemy-editor-long-names': {state: LESLEY_DRAFT, taps: [firstEnemy]},
-        'panel-enemy-editor-full-team': {state: {...MATCH, ...TIME_BAR}, taps: [t('match.panel.draft'), thirdEnemy]},
+        'panel-enemy-editor-long-names': {state: LESLEY_DRAFT, taps: [skipToLastMinutes, firstEnemy]},
+        'panel-enemy-editor-full-team': {state: MATCH, taps: [skipToLastMinutes, t('match.panel.draft'), thirdEnemy]},
         'panel-enemy-editor-no-counters': {state: LESLEY_COUNTERS_BANNED, taps: [firstEnemy]},
         'panel-enemy-editor-pack-1': {state: {...MY_TURN, ...VERSION_1_PACK}, taps: [thirdEnemy]},
     };
