@@ -67,6 +67,14 @@ describe.each(['landscape', 'portrait'])('in %s', (sizeName) => {
         expect(screen.queryByRole('button', {name: /^(Pick|Ban) [A-Z]/})).toBeNull();
     });
 
+    it('says that the picks are complete', async () => {
+        await openPanel({draft: TEN_PICKS});
+
+        await pressButtons('Draft');
+
+        expect(screen.getByRole('heading', {name: 'Picks are complete'})).toBeOnTheScreen();
+    });
+
     it('opens the match from the complete draft', async () => {
         await openPanel({draft: TEN_PICKS});
 

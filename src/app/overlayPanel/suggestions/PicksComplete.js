@@ -16,7 +16,7 @@ export function PicksComplete({router, width}) {
         <View style={styles.content}>
             <View style={styles.summary}>
                 <Text role="heading" variant={isLandscape ? 'title' : 'heading'} style={layout.centerText}>
-                    {t('suggestions.empty.picksComplete.title')}
+                    {t('panel.picksComplete')}
                 </Text>
                 {conflict ? (
                     <ConflictCell conflict={conflict} router={router} width={width - 2 * spacing.sm} />
