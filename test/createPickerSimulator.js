@@ -1,40 +1,32 @@
-import {setHero} from 'core/draft';
-import {getStepAfterFirstPick, getStepAfterGroup, getStepAfterHero} from 'core/entry';
+import {createStore} from 'zustand/vanilla';
+import {createHeroEntry} from 'app/overlayPanel/picker/createHeroEntry';
+import {createDraftActions, INITIAL_DRAFT_STATE} from 'app/store/draftActions';
 
-/** Runs the panel's entry logic without a UI. `slot` is null while the panel shows the suggestions. */
+const UNSTORED_VALUE = {applyPlayerChange: (changeState) => changeState()};
+
+/** Runs the panel's entry logic without a UI or storage. `slot` is null while the panel shows the suggestions. */
 export function createPickerSimulator({catalog, draft}) {
-    function applyStep({slot, endsBans, asksFirstPick}) {
-        picker.slot = slot;
-        picker.asksFirstPick = asksFirstPick;
-        if (endsBans) {
-            picker.draft = {...picker.draft, areBansEnded: true};
-        }
+    const store = createStore(() => ({...INITIAL_DRAFT_STATE, catalog, draft}));
+    const appStore = {...store, actions: createDraftActions({store, bindStoredValue: () => UNSTORED_VALUE})};
+    let entry = null;
+
+    function openSlot(slot) {
+        entry = slot && createHeroEntry({appStore, initialSlot: slot, onFinish: () => openSlot(null)});
     }
 
-    const picker = {
-        draft,
-        slot: null,
-        asksFirstPick: false,
-
-        openSlot(slot) {
-            picker.slot = slot;
+    return {
+        get draft() {
+            return store.getState().draft;
         },
-
-        enterHero(heroId) {
-            const {draft: previousDraft, slot} = picker;
-            picker.draft = setHero({catalog, draft: previousDraft, ...slot, heroId});
-            applyStep(getStepAfterHero({previousDraft, draft: picker.draft, slot}));
+        get slot() {
+            return entry?.getState().slot ?? null;
         },
-
-        selectGroup(slotGroup) {
-            applyStep(getStepAfterGroup({draft: picker.draft, slot: picker.slot, slotGroup}));
+        get asksFirstPick() {
+            return entry?.getState().asksFirstPick ?? false;
         },
-
-        stateFirstPick(firstPickGroup) {
-            picker.draft = {...picker.draft, firstPickGroup};
-            applyStep(getStepAfterFirstPick({draft: picker.draft, slot: picker.slot}));
-        },
+        openSlot,
+        enterHero: (heroId) => entry.actions.enterHero(heroId),
+        selectGroup: (slotGroup) => entry.actions.selectGroup(slotGroup),
+        stateFirstPick: (firstPickGroup) => entry.actions.stateFirstPick(firstPickGroup),
     };
-
-    return picker;
 }

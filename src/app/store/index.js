@@ -1,4 +1,13 @@
 export {createAppStore} from './createAppStore';
 export {useAccessStatus, useMyBuild, useUsablePreparations} from './derivedHooks';
 export {StoreProvider} from './StoreProvider';
-export {useActions, useAppState, useCatalog, useDraft, useDraftContext, useMySlot, useRankBand} from './storeHooks';
+export {
+    useActions,
+    useAppState,
+    useAppStore,
+    useCatalog,
+    useDraft,
+    useDraftContext,
+    useMySlot,
+    useRankBand,
+} from './storeHooks';

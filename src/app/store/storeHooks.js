@@ -4,12 +4,16 @@ import {useShallow} from 'zustand/react/shallow';
 
 export const StoreContext = createContext(null);
 
+export function useAppStore() {
+    return useContext(StoreContext);
+}
+
 export function useAppState(selector) {
-    return useStore(useContext(StoreContext), selector);
+    return useStore(useAppStore(), selector);
 }
 
 export function useActions() {
-    return useContext(StoreContext).actions;
+    return useAppStore().actions;
 }
 
 export function useCatalog() {

@@ -1,10 +1,11 @@
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {Text, Touchable} from 'app/components';
 import {colors, layout, radius, sizes} from 'app/theme';
 import {usePanelLayout} from '../usePanelLayout';
 
 /** A tap on the selected key clears the selection. */
-export function KeypadKey({initials, isSelected, onSelectKey}) {
+export const KeypadKey = memo(function KeypadKey({initials, isSelected, onSelectKey}) {
     const {isLandscape, isSmall} = usePanelLayout();
 
     return (
@@ -23,7 +24,7 @@ export function KeypadKey({initials, isSelected, onSelectKey}) {
             </Text>
         </Touchable>
     );
-}
+});
 
 const styles = StyleSheet.create({
     // The border is the gap between keys, so the whole keypad accepts taps.

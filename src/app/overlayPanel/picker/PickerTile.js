@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Icon, Touchable} from 'app/components';
 import {useLocalization} from 'app/i18n';
@@ -7,7 +8,7 @@ import {HeroTile} from '../HeroTile';
 const TILE_PADDING = spacing.xxs / 2;
 
 /** `slotGroup` is the group that already holds the hero, if any. That tile is greyed out and disabled. */
-export function PickerTile({hero, slotGroup, isMyHero, onSelectHero, style}) {
+export const PickerTile = memo(function PickerTile({hero, slotGroup, isMyHero, onSelectHero, style}) {
     const {t, getPackText} = useLocalization();
     const heroName = getPackText(hero.names);
 
@@ -26,7 +27,7 @@ export function PickerTile({hero, slotGroup, isMyHero, onSelectHero, style}) {
             )}
         </Touchable>
     );
-}
+});
 
 const styles = StyleSheet.create({
     tile: {padding: TILE_PADDING},

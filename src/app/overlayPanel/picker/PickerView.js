@@ -7,10 +7,12 @@ import {usePanelLayout} from '../usePanelLayout';
 import {FirstPickButton} from './FirstPickButton';
 import {FirstPickQuestion} from './FirstPickQuestion';
 import {GroupSwitch} from './GroupSwitch';
-import {HeroChooser} from './HeroChooser';
+import {Keypad} from './Keypad';
+import {PickerCaption} from './PickerCaption';
+import {PickerTiles} from './PickerTiles';
 import {useHeroEntry} from './useHeroEntry';
 
-/** Enters heroes one after another, starting at `slot`. */
+/** Enters heroes one after another, starting at `slot`: the likeliest in one tap, any other in two. */
 export function PickerView({router, slot: initialSlot}) {
     const {isLandscape} = usePanelLayout();
     const entry = useHeroEntry(initialSlot, router.showDraft);
@@ -34,7 +36,11 @@ export function PickerView({router, slot: initialSlot}) {
             {entry.asksFirstPick ? (
                 <FirstPickQuestion onAnswer={entry.stateFirstPick} />
             ) : (
-                <HeroChooser slot={entry.slot} lastChange={entry.lastChange} onSelectHero={entry.enterHero} />
+                <>
+                    <PickerCaption slot={entry.slot} selectedKey={entry.selectedKey} lastChange={entry.lastChange} />
+                    <PickerTiles slot={entry.slot} selectedKey={entry.selectedKey} onSelectHero={entry.enterHero} />
+                    <Keypad selectedKey={entry.selectedKey} onSelectKey={entry.selectKey} />
+                </>
             )}
         </>
     );
