@@ -114,5 +114,5 @@ module.exports = [
         languageOptions: {globals: globals.node},
     },
     {files: ['dev/**', 'e2e/**', 'scripts/screenshots/**'], languageOptions: {globals: globals.browser}},
-    {files: ['test/**'], languageOptions: {globals: globals.jest}},
+    {files: ['test/**', 'benchmarks/interactions/**'], languageOptions: {globals: globals.jest}},
 ];

@@ -42,7 +42,7 @@ async function waitForFrames(frameCount) {
     for (let frameIndex = 0; frameIndex < frameCount; frameIndex += 1) {
         await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
     }
-    await new Promise((resolve) => requestIdleCallback(resolve));
+    await new Promise((resolve) => requestIdleCallback(resolve, {timeout: 500}));
 }
 
 /** Brings the preview to the scene, in English and at the usual size. */

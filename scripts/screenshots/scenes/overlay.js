@@ -1,4 +1,5 @@
 import {createTrialState} from '../storedStates';
+import {skipToLastMinutes} from '../trialSteps';
 
 export function listOverlayScenes(t) {
     const overlay = t('tabs.Overlay');
@@ -6,7 +7,7 @@ export function listOverlayScenes(t) {
     return {
         'overlay-not-started': {taps: [overlay]},
         'overlay-running': {state: createTrialState(5.6), taps: [overlay, t('overlay.start')]},
-        'overlay-last-minutes': {state: createTrialState(23.8), taps: [overlay, t('overlay.start')]},
+        'overlay-last-minutes': {taps: [overlay, t('overlay.start'), skipToLastMinutes]},
         'overlay-locked': {state: createTrialState(25), taps: [overlay, t('overlay.start')]},
         'overlay-ad-failed': {
             state: createTrialState(25),

@@ -82,7 +82,7 @@ it('keeps a manual lane when another ally is added', async () => {
 
     await pressButtons('Ally 3, empty', 'Terizla');
 
-    expect(screen.getByRole('button', {name: 'Lane for Ally 2, Mid'})).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Lane for Ally 2, Mid, set by you'})).toBeOnTheScreen();
 });
 
 describe.each([

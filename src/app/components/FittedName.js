@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import {Text} from './Text';
 
 /** A hero's name in a tile or slot: past `maxLength` characters it drops to the micro size, then ellipsizes. */
-export function FittedName({name, variant = 'caption', maxLength = 8, color}) {
+export function FittedName({name, variant = 'caption', maxLength = 8, color, style}) {
     return (
         <Text
             testID="fitted-name"
@@ -10,7 +10,7 @@ export function FittedName({name, variant = 'caption', maxLength = 8, color}) {
             color={color}
             numberOfLines={1}
             maxFontScale={1}
-            style={styles.name}>
+            style={[styles.name, style]}>
             {name}
         </Text>
     );

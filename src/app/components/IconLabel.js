@@ -1,10 +1,11 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {iconSizes, layout} from 'app/theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
 
 /** Text after a small icon. */
-export function IconLabel({
+export const IconLabel = memo(function IconLabel({
     icon,
     label,
     color = 'secondary',
@@ -22,4 +23,4 @@ export function IconLabel({
             </Text>
         </View>
     );
-}
+});

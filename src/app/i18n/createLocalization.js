@@ -2,8 +2,23 @@ const LOCALES_BY_LANGUAGE = {en: 'en-GB', id: 'id-ID'};
 const SEPARATORS_BY_LANGUAGE = {en: {decimal: '.', thousands: ','}, id: {decimal: ',', thousands: '.'}};
 const THOUSANDS_BOUNDARY = /\B(?=(\d{3})+$)/g;
 
+/** i18next's lookups are the largest cost of a draft change outside React, and most repeat from tap to tap. */
+function cacheTranslations(translate) {
+    const textsByLookup = new Map();
+
+    return (key, options) => {
+        const lookup = JSON.stringify([key, options]);
+        if (!textsByLookup.has(lookup)) {
+            textsByLookup.set(lookup, translate(key, options));
+        }
+
+        return textsByLookup.get(lookup);
+    };
+}
+
 /** Returns `t` with the functions that turn ids, numbers and dates into text of one language. */
-export function createLocalization({t, language, catalog}) {
+export function createLocalization({t: translate, language, catalog}) {
+    const t = cacheTranslations(translate);
     const locale = LOCALES_BY_LANGUAGE[language];
     const separators = SEPARATORS_BY_LANGUAGE[language];
     const recordsByKind = {

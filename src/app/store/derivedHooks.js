@@ -1,7 +1,9 @@
-import {composeMyBuild} from 'core/match';
+import {useShallow} from 'zustand/react/shallow';
+import {composeBuild} from 'core/build';
+import {getMyBuildInputs} from 'core/draft';
 import {getAccessStatus} from 'core/overlayAccess';
 import {listUsablePreparations} from 'core/preparation';
-import {useAppState, useCatalog, useDraftContext} from './storeHooks';
+import {useAppState, useCatalog} from './storeHooks';
 
 export function useUsablePreparations() {
     const catalog = useCatalog();
@@ -12,10 +14,11 @@ export function useUsablePreparations() {
 
 /** Returns the build of the player's hero, or null while that slot is empty. */
 export function useMyBuild() {
-    const {catalog, draft} = useDraftContext();
+    const catalog = useCatalog();
+    const buildInputs = useAppState(useShallow(({draft}) => getMyBuildInputs(draft)));
     const preparations = useAppState((state) => state.preparations);
 
-    return composeMyBuild({catalog, draft, preparations});
+    return buildInputs.heroId === null ? null : composeBuild({catalog, preparations, ...buildInputs});
 }
 
 export function useAccessStatus() {

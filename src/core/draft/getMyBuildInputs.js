@@ -1,15 +1,11 @@
-import {composeBuild} from 'core/build';
-import {getMyHeroId} from 'core/draft';
+import {getMyHeroId} from './draftState';
 
 /**
- * Returns the build of the player's hero in its slot's lane, or null while that slot is empty.
+ * Returns the parts of `draft` that the player's build depends on. `heroId` is null while their slot is empty.
  *
- * @param {import('core/draft').DraftContext & {preparations?: import('core/preparation').Preparation[]}} options
- * @returns {import('core/build').Build | null}
+ * @param {import('./draftState').DraftState} draft
+ * @returns {{heroId: string | null, lane: import('core/content').Lane | null, enemyIds: (string | null)[]}}
  */
-export function composeMyBuild({catalog, draft, preparations}) {
-    const heroId = getMyHeroId(draft);
-    const lane = draft.allyLanes[draft.myIndex];
-
-    return heroId === null ? null : composeBuild({catalog, heroId, lane, enemyIds: draft.enemies, preparations});
+export function getMyBuildInputs(draft) {
+    return {heroId: getMyHeroId(draft), lane: draft.allyLanes[draft.myIndex], enemyIds: draft.enemies};
 }

@@ -33,6 +33,7 @@ export {
     TEAM_SLOT_INDEXES,
 } from './draftState';
 export {findPickPlacement, listPlayedLanes} from './findPickPlacement';
+export {getMyBuildInputs} from './getMyBuildInputs';
 export {inferEnemyLanes} from './inferEnemyLanes';
 export {applyLaneFix, findLaneFix} from './laneFix';
 export {

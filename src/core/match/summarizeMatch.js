@@ -1,7 +1,7 @@
+import {composeBuild} from 'core/build';
 import {getMatchup} from 'core/content';
-import {getMyHeroId, inferEnemyLanes} from 'core/draft';
+import {getMyBuildInputs, getMyHeroId, inferEnemyLanes} from 'core/draft';
 import {findMainEnemyThreat, getPhysicalPercent} from 'core/suggestions';
-import {composeMyBuild} from './composeMyBuild';
 import {compareTeamDurations} from './durations';
 
 /** @import {Catalog, Lane} from 'core/content' */
@@ -80,7 +80,7 @@ export function summarizeMatch({catalog, draft, preparations}) {
     }
 
     const heroId = getMyHeroId(draft);
-    const build = composeMyBuild({catalog, draft, preparations});
+    const build = composeBuild({catalog, preparations, ...getMyBuildInputs(draft)});
     const enemyLanes = inferEnemyLanes({catalog, draft});
     const enemies = draft.enemies.map((enemyId, slotIndex) => ({
         heroId: enemyId,

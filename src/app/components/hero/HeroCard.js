@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {FittedName, GameIcon} from 'app/components';
 import {useLocalization} from 'app/i18n';
-import {colors, layout, radius} from 'app/theme';
+import {colors, layout, radius, spacing} from 'app/theme';
 
 /** Fills its parent with a hero's cropped icon above a name plate. `plateColor` is a colour token. */
 export function HeroCard({hero, plateColor, isCompact = false, nameVariant = isCompact ? 'caption' : 'label'}) {
@@ -10,17 +10,15 @@ export function HeroCard({hero, plateColor, isCompact = false, nameVariant = isC
     return (
         <View style={[styles.card, {backgroundColor: colors[plateColor]}]}>
             <View style={[layout.center, styles.iconFrame]}>
-                <View style={styles.icon}>
-                    <GameIcon kind="hero" iconKey={hero.iconKey} size="100%" />
-                </View>
+                <GameIcon kind="hero" iconKey={hero.iconKey} style={styles.icon} />
             </View>
-            <View style={[layout.center, !isCompact && styles.tallPlate]}>
-                <FittedName
-                    name={getPackText(hero.names)}
-                    variant={nameVariant}
-                    color={plateColor === 'accent' ? 'onAccent' : 'text'}
-                />
-            </View>
+
+            <FittedName
+                name={getPackText(hero.names)}
+                variant={nameVariant}
+                color={plateColor === 'accent' ? 'onAccent' : 'text'}
+                style={isCompact ? styles.name : styles.tallName}
+            />
         </View>
     );
 }
@@ -28,6 +26,7 @@ export function HeroCard({hero, plateColor, isCompact = false, nameVariant = isC
 const styles = StyleSheet.create({
     card: {flex: 1, overflow: 'hidden', borderRadius: radius.slot},
     iconFrame: {flex: 1, overflow: 'hidden'},
-    icon: {position: 'absolute', width: '116%', aspectRatio: 1},
-    tallPlate: {height: 20},
+    icon: {position: 'absolute', width: '116%', height: 'auto', aspectRatio: 1},
+    name: {alignSelf: 'center'},
+    tallName: {alignSelf: 'center', marginVertical: spacing.xxs},
 });

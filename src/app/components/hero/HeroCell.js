@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {CornerMark, FittedName, GameIcon, Icon, Text, Touchable} from 'app/components';
 import {useLocalization} from 'app/i18n';
@@ -12,7 +13,7 @@ import {addAlpha, colors, gameIconSizes, iconSizes, layout, radius, SLOT_GROUP_I
  * @param {boolean} [props.isSelected] Makes the cell a checkbox, with a ring while true.
  * @param {string} [props.detailLabel] What TalkBack reads for `children`, the line under the name.
  */
-export function HeroCell({
+export const HeroCell = memo(function HeroCell({
     hero,
     usedGroup,
     mark,
@@ -58,7 +59,7 @@ export function HeroCell({
             )}
         </Touchable>
     );
-}
+});
 
 const styles = StyleSheet.create({
     cell: {alignItems: 'center', gap: spacing.xxs},

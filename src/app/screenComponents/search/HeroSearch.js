@@ -11,6 +11,7 @@ import {RoleFilter} from './RoleFilter';
 import {SearchField} from './SearchField';
 
 const COLUMN_COUNT = 5;
+const VISIBLE_ROW_COUNT = 6;
 
 /**
  * The searchable hero grid. `header` and `likelySection` show above it while the query is blank.
@@ -29,7 +30,7 @@ export function HeroSearch({header, likelySection, slotGroupsByHeroId, getCellPr
     const heroes = searchHeroes({catalog, query, role});
 
     function updateFilters(changes) {
-        setFilters({...filters, ...changes});
+        setFilters((previousFilters) => ({...previousFilters, ...changes}));
         listRef.current.scrollToOffset({offset: 0, animated: false});
     }
 
@@ -83,6 +84,7 @@ export function HeroSearch({header, likelySection, slotGroupsByHeroId, getCellPr
                 ref={listRef}
                 data={heroes}
                 numColumns={COLUMN_COUNT}
+                initialNumToRender={VISIBLE_ROW_COUNT}
                 keyExtractor={(hero) => hero.id}
                 renderItem={({item}) => renderCell(item)}
                 ListHeaderComponent={

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {CornerMark, GameIcon, Glow, RateBar, Text, TierBadge, Touchable} from 'app/components';
 import {useTextMeasure} from 'app/hooks/useTextMeasure';
@@ -9,7 +10,15 @@ import {columnStyles, MAX_COLUMN_FONT_SCALE} from './columns';
 import {PATCH_CHANGE_MARKS} from './patchChangeMarks';
 
 /** The rate in `barColumn` has a bar filled to `barShare`. A name or roles wider than `nameWidth` shrink, then wrap. */
-export function TierListRow({hero, tierRow, patchChange, barColumn, barShare, nameWidth, onOpenHero}) {
+export const TierListRow = memo(function TierListRow({
+    hero,
+    tierRow,
+    patchChange,
+    barColumn,
+    barShare,
+    nameWidth,
+    onOpenHero,
+}) {
     const localization = useLocalization();
     const {t, getPackText, formatPercent} = localization;
     const measureText = useTextMeasure();
@@ -57,7 +66,7 @@ export function TierListRow({hero, tierRow, patchChange, barColumn, barShare, na
             ))}
         </Touchable>
     );
-}
+});
 
 const styles = StyleSheet.create({
     row: {minHeight: 52, paddingVertical: spacing.xs, overflow: 'hidden'},

@@ -28,7 +28,7 @@ export function TierListScreen({onOpenHero, onOpenAbout}) {
     const hasLegend = tierRows.length > 0 && (isQueryBlank(filters.query) || height >= MIN_HEIGHT_FOR_SEARCH_LEGEND);
 
     function updateFilters(changes) {
-        setFilters({...filters, ...changes});
+        setFilters((previousFilters) => ({...previousFilters, ...changes}));
         listRef.current.getScrollResponder()?.scrollTo({y: 0, animated: false});
     }
 
