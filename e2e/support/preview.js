@@ -9,7 +9,7 @@ function padSlots(values, length, emptyValue = null) {
     return Array.from({length}, (_, index) => values?.[index] ?? emptyValue);
 }
 
-export function createStoredDraft({allies, allyLanes, laneManual, enemies, bans, myIndex = 0}) {
+export function createStoredDraft({allies, allyLanes, laneManual, enemies, bans, myIndex = 0, firstPickGroup = null}) {
     return {
         allies: padSlots(allies, 5),
         allyLanes: padSlots(allyLanes, 5),
@@ -17,7 +17,7 @@ export function createStoredDraft({allies, allyLanes, laneManual, enemies, bans,
         enemies: padSlots(enemies, 5),
         bans: padSlots(bans, 10),
         myIndex,
-        firstPickGroup: null,
+        firstPickGroup,
     };
 }
 

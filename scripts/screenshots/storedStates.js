@@ -1,4 +1,5 @@
 import {createStoredDraft} from '../../e2e/support/preview';
+import version1Pack from '../../test/fixtures/pack-1.0.0.json';
 
 const HOUR_MS = 3600000;
 const BANS = ['zhuxin', 'hayabusa', 'angela', 'lukas', 'gloo', 'kalea', 'granger', 'arlott'];
@@ -8,17 +9,28 @@ export function createDraftState(allies, allyLanes, overrides) {
     return {draft: createStoredDraft({...COMMON_DRAFT, allies, allyLanes, ...overrides})};
 }
 
-function createPreparationEntry(description) {
-    const [heroId, lane, emblemId, spellId] = description.split(' ');
+export function createPreparationState(heroId, lane, emblemId, spellId, talentIds) {
+    const key = `preparation/${heroId}/${lane}`;
 
-    return [
-        `preparation/${heroId}/${lane}`,
-        {id: description, heroId, lane, emblemId, spellId, updatedAt: '2027-01-01'},
-    ];
+    return {[key]: {id: key, heroId, lane, emblemId, talentIds, spellId, updatedAt: '2027-01-01'}};
 }
 
-export function createTrialState(usedHours) {
-    const firstOverlayUseAt = new Date(Date.now() - usedHours * HOUR_MS).toISOString();
+/** Returns a hero pool with "My heroes first" switched on. */
+export function createMyHeroesFirstState(heroPool) {
+    return {
+        heroPool,
+        settings: {
+            languageOverride: null,
+            rankBand: 'high',
+            handleY: 0.5,
+            isHintDismissed: true,
+            isMyHeroesFirst: true,
+        },
+    };
+}
+
+export function createTrialState(trialAgeHours) {
+    const firstOverlayUseAt = new Date(Date.now() - trialAgeHours * HOUR_MS).toISOString();
 
     return {overlayAccess: {firstOverlayUseAt, unlockedUntil: null, maxSeenAt: null, elapsedRealtimeMs: 0}};
 }
@@ -50,16 +62,17 @@ export const LONG_NAMES = createDraftState(
     },
 );
 
-export const PREPARATIONS = Object.fromEntries(
-    [
-        'beatrix gold marksman flicker',
-        'chou exp assassin flicker',
-        'chou roam tank flicker',
-        'estes roam support revitalize',
-        'kagura mid mage purify',
-        'ling jungle assassin retribution',
-        'popol-and-kupa gold marksman inspire',
-    ].map(createPreparationEntry),
-);
+export const PREPARATIONS = {
+    ...createPreparationState('beatrix', 'gold', 'marksman', 'flicker'),
+    ...createPreparationState('chou', 'exp', 'assassin', 'flicker'),
+    ...createPreparationState('chou', 'roam', 'tank', 'flicker'),
+    ...createPreparationState('estes', 'roam', 'support', 'revitalize'),
+    ...createPreparationState('kagura', 'mid', 'mage', 'purify'),
+    ...createPreparationState('ling', 'jungle', 'assassin', 'retribution'),
+    ...createPreparationState('popol-and-kupa', 'gold', 'marksman', 'inspire'),
+};
 
 export const PREPARED_DRAFT = {...MID_DRAFT, ...PREPARATIONS};
+
+/** The 1.0.0 pack as a download, with a version above the bundled pack's. */
+export const VERSION_1_PACK = {contentPack: {...version1Pack, version: 9999}};

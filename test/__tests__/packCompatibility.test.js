@@ -40,14 +40,14 @@ describe('app 1.0.0 with a later pack', () => {
 });
 
 describe('this app with the pack of release 1.0.0', () => {
-    const openReleasedPack = () => createCatalog(parsePack(readFile('../fixtures/pack-1.0.0.json')));
+    const openVersion1Pack = () => createCatalog(parsePack(readFile('../fixtures/pack-1.0.0.json')));
 
     it('opens every hero', () => {
-        expect(openReleasedPack().heroes).toHaveLength(134);
+        expect(openVersion1Pack().heroes).toHaveLength(134);
     });
 
     it('composes a build without talents', () => {
-        const build = composeBuild({catalog: openReleasedPack(), heroId: 'miya', lane: 'gold', enemyIds: ['estes']});
+        const build = composeBuild({catalog: openVersion1Pack(), heroId: 'miya', lane: 'gold', enemyIds: ['estes']});
 
         expect(build).toMatchObject({emblemId: 'marksman', talentIds: [], secondSpellId: null});
     });

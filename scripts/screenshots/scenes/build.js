@@ -1,5 +1,4 @@
-import version1Pack from '../../../test/fixtures/pack-1.0.0.json';
-import {createDraftState, FALLBACK_BUILD, LONG_NAMES, PREPARED_DRAFT} from '../storedStates';
+import {createDraftState, FALLBACK_BUILD, LONG_NAMES, PREPARED_DRAFT, VERSION_1_PACK} from '../storedStates';
 
 const COUNTERED_MARKSMAN = createDraftState([null, 'bruno'], [null, 'gold'], {
     enemies: ['ling', 'estes', 'odette', 'edith'],
@@ -10,8 +9,6 @@ const COUNTERED_TANK = createDraftState([null, 'tigreal'], [null, 'roam'], {
     enemies: ['popol-and-kupa', 'benedetta', 'yi-sun-shin', 'lapu-lapu', 'lancelot'],
 });
 
-const VERSION_1_PACK = {...COUNTERED_MARKSMAN, contentPack: {...version1Pack, version: 9999}};
-
 export function listBuildScenes(t) {
     const myHero = t('slot.mine');
 
@@ -21,9 +18,12 @@ export function listBuildScenes(t) {
         'build-jungle': {state: LONG_NAMES, taps: [myHero]},
         'build-tank': {state: COUNTERED_TANK, taps: [myHero]},
         'build-fallback': {state: FALLBACK_BUILD, taps: [myHero]},
-        'build-version-1': {state: VERSION_1_PACK, taps: [myHero]},
+        'build-version-1-pack': {state: {...COUNTERED_MARKSMAN, ...VERSION_1_PACK}, taps: [myHero]},
         'build-item': {state: COUNTERED_MARKSMAN, taps: [myHero, /^4 ?Sea Halberd/]},
         'build-item-long-names': {state: COUNTERED_TANK, taps: [myHero, /^4 ?Antique Cuirass/]},
-        'build-item-version-1': {state: VERSION_1_PACK, taps: [myHero, /^5 ?Sea Halberd/]},
+        'build-item-version-1-pack': {
+            state: {...COUNTERED_MARKSMAN, ...VERSION_1_PACK},
+            taps: [myHero, /^5 ?Sea Halberd/],
+        },
     };
 }

@@ -1,18 +1,26 @@
-import version1Pack from '../../../test/fixtures/pack-1.0.0.json';
 import {
     createDraftState,
+    createMyHeroesFirstState,
     FIXABLE_CONFLICT,
     LONG_NAMES,
     MID_DRAFT,
     MY_TURN,
     PREPARED_DRAFT,
     UNFIXABLE_CONFLICT,
+    VERSION_1_PACK,
 } from '../storedStates';
 
-const HERO_POOL = {
-    heroPool: ['bruno', 'popol-and-kupa', 'beatrix', 'saber', 'tigreal', 'chou', 'kagura', 'estes', 'belerick'],
-    settings: {languageOverride: null, rankBand: 'high', handleY: 0.33, isHintDismissed: true, isMyHeroesFirst: true},
-};
+const HERO_POOL = createMyHeroesFirstState([
+    'bruno',
+    'popol-and-kupa',
+    'beatrix',
+    'saber',
+    'tigreal',
+    'chou',
+    'kagura',
+    'estes',
+    'belerick',
+]);
 const MY_GOLD_SLOT = {laneManual: [false, false, true], myIndex: 2};
 const LONG_ENEMIES = ['esmeralda', 'guinevere', 'benedetta', 'yu-zhong', 'lapu-lapu'];
 
@@ -64,7 +72,7 @@ export function listDraftScenes(t) {
         'draft-two-conflicts': {state: TWO_CONFLICTS},
         'draft-last-pick-long-names': {state: LAST_PICK},
         'draft-team-complete': {state: FULL_TEAM},
-        'draft-version-1-pack': {state: {...MY_HEROES_FIRST, contentPack: {...version1Pack, version: 9999}}},
+        'draft-version-1-pack': {state: {...MY_HEROES_FIRST, ...VERSION_1_PACK}},
         'sheet-filter': {state: MY_HEROES_FIRST, taps: [t('filter.title')]},
         'sheet-team-check': {state: MID_DRAFT, taps: [t('teamCheck.title')]},
         'sheet-team-check-all-gaps': {state: TWO_CONFLICTS, taps: [t('teamCheck.title')]},

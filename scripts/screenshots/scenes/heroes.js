@@ -1,8 +1,6 @@
-import version1Pack from '../../../test/fixtures/pack-1.0.0.json';
-import {LONG_NAMES, MID_DRAFT, MY_TURN, PREPARATIONS} from '../storedStates';
+import {LONG_NAMES, MID_DRAFT, MY_TURN, PREPARATIONS, VERSION_1_PACK} from '../storedStates';
 
 const HERO_POOL = {heroPool: ['akai', 'bruno', 'claude', 'saber']};
-const VERSION_1_PACK = {contentPack: {...version1Pack, version: 9999}};
 
 export function listHeroesScenes(t) {
     const tierList = t('tabs.TierList');

@@ -1,20 +1,19 @@
-import releasedPack from '../../../test/fixtures/pack-1.0.0.json';
 import {
     createDraftState,
+    createPreparationState,
     FALLBACK_BUILD,
     FIXABLE_CONFLICT,
     LONG_NAMES,
     MY_TURN,
-    PREPARATIONS,
     PREPARED_DRAFT,
+    VERSION_1_PACK,
 } from '../storedStates';
 import {skipToLastMinutes} from '../trialSteps';
 
-const VERSION_1_PACK = {contentPack: {...releasedPack, version: 9999}};
 const ALLY_LANES = ['mid', 'jungle', 'gold', 'exp', 'roam'];
 
 const MATCH = {
-    'preparation/nolan/jungle': {...PREPARATIONS['preparation/ling/jungle'], heroId: 'nolan'},
+    ...createPreparationState('nolan', 'jungle', 'assassin', 'retribution'),
     ...createDraftState(['cecilion', 'nolan', 'lesley', 'aldous', 'hylos'], ALLY_LANES, {
         enemies: ['estes', 'saber', 'valir', 'popol-and-kupa', 'khaleed'],
     }),
@@ -58,7 +57,9 @@ const LESLEY_COUNTERS_BANNED = {
     ...VERSION_1_PACK,
     ...createDraftState([], [], {
         enemies: ['lesley'],
-        bans: releasedPack.heroMeta.filter(({counters}) => counters.includes('lesley')).map(({heroId}) => heroId),
+        bans: VERSION_1_PACK.contentPack.heroMeta
+            .filter(({counters}) => counters.includes('lesley'))
+            .map(({heroId}) => heroId),
     }),
 };
 
@@ -73,7 +74,7 @@ function listAppScenes(t) {
         match: {state: MATCH, taps: [matchTab]},
         'match-long-names': {state: LONG_NAME_MATCH, taps: [matchTab]},
         'match-fallback': {state: FALLBACK_MATCH, taps: [matchTab]},
-        'match-pack-1': {state: {...MATCH, ...VERSION_1_PACK}, taps: [matchTab]},
+        'match-version-1-pack': {state: {...MATCH, ...VERSION_1_PACK}, taps: [matchTab]},
         'match-opponent-sheet': {state: MATCH, taps: [matchTab, /opponent/]},
         'match-points-sheet': {state: MATCH, taps: [matchTab, t('match.points.title')]},
     };
@@ -89,12 +90,12 @@ function listMatchViewScenes(t) {
         'panel-build-long-names': {state: LONG_NAME_MATCH, taps: [skipToLastMinutes, buildStrip]},
         'panel-build-six-counters': {state: SIX_COUNTER_ITEMS, taps: [skipToLastMinutes, buildStrip]},
         'panel-build-fallback': {state: FALLBACK_MATCH, taps: [skipToLastMinutes, buildStrip]},
-        'panel-build-pack-1': {state: {...MATCH, ...VERSION_1_PACK}},
+        'panel-build-version-1-pack': {state: {...MATCH, ...VERSION_1_PACK}},
         'panel-build-no-hero': {state: MY_TURN, taps: [/^Pick .+\. /, buildStrip, undoInApp]},
         'panel-matchup': {state: MATCH, taps: [matchupTab]},
         'panel-matchup-long-names': {state: LONG_NAME_MATCH, taps: [skipToLastMinutes, buildStrip, matchupTab]},
         'panel-matchup-tank': {state: TANK_MATCH, taps: [skipToLastMinutes, buildStrip, matchupTab]},
-        'panel-matchup-pack-1': {state: {...MATCH, ...VERSION_1_PACK}, taps: [matchupTab]},
+        'panel-matchup-version-1-pack': {state: {...MATCH, ...VERSION_1_PACK}, taps: [matchupTab]},
         'panel-item': {state: MATCH, taps: ['Sea Halberd']},
         'panel-item-boots': {state: TANK_MATCH, taps: [skipToLastMinutes, buildStrip, /Boots/]},
         'panel-item-five-enemies': {
@@ -102,7 +103,7 @@ function listMatchViewScenes(t) {
             taps: [skipToLastMinutes, buildStrip, /, Counters Benedetta/],
         },
         'panel-item-also-consider': {state: MATCH, taps: [(page) => page.getByText(/^vs /).first().tap()]},
-        'panel-item-pack-1': {state: {...MATCH, ...VERSION_1_PACK}, taps: ['Sea Halberd']},
+        'panel-item-version-1-pack': {state: {...MATCH, ...VERSION_1_PACK}, taps: ['Sea Halberd']},
     };
 }
 
@@ -119,7 +120,7 @@ function listSlotEditorScenes(t) {
         'panel-enemy-editor-long-names': {state: LESLEY_DRAFT, taps: [skipToLastMinutes, firstEnemy]},
         'panel-enemy-editor-full-team': {state: MATCH, taps: [skipToLastMinutes, t('match.panel.draft'), thirdEnemy]},
         'panel-enemy-editor-no-counters': {state: LESLEY_COUNTERS_BANNED, taps: [firstEnemy]},
-        'panel-enemy-editor-pack-1': {state: {...MY_TURN, ...VERSION_1_PACK}, taps: [thirdEnemy]},
+        'panel-enemy-editor-version-1-pack': {state: {...MY_TURN, ...VERSION_1_PACK}, taps: [thirdEnemy]},
     };
 }
 

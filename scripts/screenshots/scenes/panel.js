@@ -1,20 +1,23 @@
-import pack100 from '../../../test/fixtures/pack-1.0.0.json';
-import {createDraftState, LONG_NAMES, MID_DRAFT, PREPARATIONS, UNFIXABLE_CONFLICT} from '../storedStates';
+import {
+    createDraftState,
+    createMyHeroesFirstState,
+    LONG_NAMES,
+    MID_DRAFT,
+    PREPARATIONS,
+    UNFIXABLE_CONFLICT,
+    VERSION_1_PACK,
+} from '../storedStates';
 import {skipToExpiry, skipToLastMinutes} from '../trialSteps';
 
-const POOL = {
-    heroPool: ['granger', 'melissa', 'popol-and-kupa', 'khufra', 'tigreal'],
-    settings: {languageOverride: null, handleY: 0.5, rankBand: 'high', isHintDismissed: true, isMyHeroesFirst: true},
-};
+const HERO_POOL = createMyHeroesFirstState(['granger', 'melissa', 'popol-and-kupa', 'khufra', 'tigreal']);
 const BANS = ['hirara', 'marcel', 'sun', 'belerick', 'carmilla', 'obsidia', 'estes', 'nolan'];
 const ENEMIES = ['rafaela', 'lesley', 'fanny', 'luo-yi'];
 
 /** A lobby in which the player is fourth, with a manual lane and a hero pool. */
-function createLobbyState(allies, allyLanes, {firstPickGroup = null, ...draftFields} = {}) {
+function createLobbyState(allies, allyLanes, draftFields) {
     const lobbyFields = {myIndex: 3, laneManual: [false, false, false, true], bans: BANS, enemies: ENEMIES};
-    const {draft} = createDraftState(allies, allyLanes, {...lobbyFields, ...draftFields});
 
-    return {...POOL, draft: {...draft, firstPickGroup}};
+    return {...HERO_POOL, ...createDraftState(allies, allyLanes, {...lobbyFields, ...draftFields})};
 }
 
 const ALLIES = ['yi-sun-shin', 'kagura', 'benedetta'];
@@ -66,7 +69,7 @@ export function listPanelScenes(t) {
         },
         'panel-time-is-up': {state: MY_TURN, taps: [skipToExpiry]},
         'panel-save-failed': {state: BAN_PHASE, taps: [failStorageWrites, /^Ban \w+\. /]},
-        'panel-first-pack': {state: {...AFTER_MY_PICK, contentPack: {...pack100, version: 9999}}},
+        'panel-version-1-pack': {state: {...AFTER_MY_PICK, ...VERSION_1_PACK}},
         'panel-picker': {state: BAN_PHASE, taps: [enterBans, 'Marcel', 'Sun', 'Belerick']},
         'panel-picker-question': {state: BAN_PHASE, taps: [skipToLastMinutes, enterBans, t('panel.groups.enemies')]},
         'panel-picker-initial': {state: MY_TURN, taps: [skipToLastMinutes, lastEnemy, /^L$/]},

@@ -1,27 +1,19 @@
-import releasedPack from '../../../test/fixtures/pack-1.0.0.json';
-import {PREPARATIONS} from '../storedStates';
+import {createMyHeroesFirstState, createPreparationState, PREPARATIONS, VERSION_1_PACK} from '../storedStates';
 
 const OWN_TALENT_IDS = ['fatal', 'weapon-master', 'quantum-charge'];
 const LONGEST_TALENT_IDS = ['firmness', 'pull-yourself-together', 'concussive-blast'];
 
-function createEntry(heroId, lane, spellId, talentIds) {
-    const preparation = {id: heroId, heroId, lane, emblemId: 'marksman', talentIds, spellId, updatedAt: '2027-01-01'};
-
-    return {[`preparation/${heroId}/${lane}`]: preparation};
-}
-
 const MY_HEROES = {
     ...PREPARATIONS,
-    ...createEntry('bruno', 'gold', 'purify', OWN_TALENT_IDS),
-    heroPool: ['akai', 'angela', 'atlas', 'beatrix', 'bruno'],
-    settings: {languageOverride: null, rankBand: 'high', handleY: 0.33, isHintDismissed: true, isMyHeroesFirst: true},
+    ...createPreparationState('bruno', 'gold', 'marksman', 'purify', OWN_TALENT_IDS),
+    ...createMyHeroesFirstState(['akai', 'angela', 'atlas', 'beatrix', 'bruno']),
 };
 
 const LONGEST_NAMES = {
-    ...createEntry('popol-and-kupa', 'gold', 'retribution', LONGEST_TALENT_IDS),
-    ...createEntry('minsitthar', 'jungle', 'vengeance', LONGEST_TALENT_IDS),
-    ...createEntry('gatotkaca', 'roam', 'revitalize'),
-    ...createEntry('esmeralda', 'exp', 'flameshot'),
+    ...createPreparationState('popol-and-kupa', 'gold', 'marksman', 'retribution', LONGEST_TALENT_IDS),
+    ...createPreparationState('minsitthar', 'jungle', 'marksman', 'vengeance', LONGEST_TALENT_IDS),
+    ...createPreparationState('gatotkaca', 'roam', 'marksman', 'revitalize'),
+    ...createPreparationState('esmeralda', 'exp', 'marksman', 'flameshot'),
     heroPool: ['yi-sun-shin'],
 };
 
@@ -52,8 +44,8 @@ export function listPreparationScenes(t) {
         },
         'preparation-talent-sheet': {state: MY_HEROES, taps: [tab, 'Bruno', getTalentRowName(2)]},
         'preparation-talent-sheet-long-names': {state: MY_HEROES, taps: [tab, 'Estes', getTalentRowName(2)]},
-        'preparation-first-pack': {
-            state: {...MY_HEROES, contentPack: {...releasedPack, version: 9999}},
+        'preparation-version-1-pack': {
+            state: {...MY_HEROES, ...VERSION_1_PACK},
             taps: [tab, 'Bruno'],
         },
         'preparation-saved': {state: LONGEST_NAMES, taps: [tab, 'Popol and Kupa', 'Spell', save]},

@@ -1,5 +1,5 @@
 import {createDraft, createPack} from 'test/factories';
-import releasedPack from 'test/fixtures/pack-1.0.0.json';
+import version1Pack from 'test/fixtures/pack-1.0.0.json';
 import {createTestServices, flushPromises, startStore} from 'test/startStore';
 import storageOfFirstRelease from './storageRelease1.0.0.json';
 import storageWithHeroPool from './storageRelease1.1.0.json';
@@ -104,7 +104,7 @@ it('has "My heroes first" off in the settings of release 1.0.0', async () => {
 });
 
 it('opens a pack that release 1.0.0 cached', async () => {
-    const services = createServicesWith({contentPack: {formatVersion: 1, value: {...releasedPack, version: 9}}});
+    const services = createServicesWith({contentPack: {formatVersion: 1, value: {...version1Pack, version: 9}}});
 
     const store = await startStore(services, createPack({version: 8}));
 
