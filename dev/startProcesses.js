@@ -11,7 +11,7 @@ const SERVER_COMMAND = [
     `(${SERVER_BINARY} publish src/core/data/contentPack.json; ${SERVER_BINARY} serve)`,
 ].join(' && ');
 
-// Picks up edits to content/. A bad table is reported and leaves the previous pack in place.
+// Compiles edits to content/. An invalid table is reported and leaves the previous pack unchanged.
 spawnSync('npm run --silent generate:pack', {shell: true, stdio: 'inherit'});
 
 console.log(`

@@ -4,7 +4,7 @@ import {useLocalization} from 'app/i18n';
 import {useAccessStatus, useAppState} from 'app/store';
 import {colors, iconSizes, spacing} from 'app/theme';
 
-/** Warns above every view that overlay access is ending. A failed save takes its place while that is reported. */
+/** Warns above every view that overlay access is ending. A failed save replaces the warning while it is reported. */
 export function TimeBar() {
     const {t} = useLocalization();
     const {type, isExpiringSoon, remainingMinutes} = useAccessStatus();

@@ -142,7 +142,7 @@ export function createOverlayActions({store, services, showToast, updateAccess})
             await unlockOverlay();
         } else {
             showToast('adUnavailable');
-            // Not awaited: an ad that timed out may complete later, or never answer.
+            // Not awaited: an ad that timed out may complete later, or never settle.
             unlockIfCompleted(outcomePromise);
         }
         setOverlayState({isAdPending: false});

@@ -3,7 +3,7 @@ import {Glow} from 'app/components';
 import {useLocalization} from 'app/i18n';
 import {layout, SLOT_GROUP_COLORS, spacing} from 'app/theme';
 import {TEAM_SLOT_INDEXES} from 'core/draft';
-import {BuildStrip} from '../buildStrip/BuildStrip';
+import {PanelBuildStrip} from '../buildStrip/PanelBuildStrip';
 import {SuggestionArea} from '../suggestions/SuggestionArea';
 import {usePanelLayout} from '../usePanelLayout';
 import {VerticalLabel} from '../VerticalLabel';
@@ -35,7 +35,7 @@ export function LandscapeDraftView({router}) {
                     {renderTeamRow('allies')}
                     {renderTeamRow('enemies')}
                 </View>
-                <BuildStrip router={router} width={contentWidth} />
+                <PanelBuildStrip router={router} width={contentWidth} />
                 <SuggestionArea router={router} width={contentWidth} />
             </View>
             <PanelRail router={router} />

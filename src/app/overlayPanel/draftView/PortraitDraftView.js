@@ -2,7 +2,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {Glow, Logo, ResetButton, UndoButton} from 'app/components';
 import {colors, iconSizes, layout, sizes} from 'app/theme';
 import {PortraitBans} from '../bans/PortraitBans';
-import {BuildStrip} from '../buildStrip/BuildStrip';
+import {PanelBuildStrip} from '../buildStrip/PanelBuildStrip';
 import {ClosePanelButton} from '../ClosePanelButton';
 import {SuggestionArea} from '../suggestions/SuggestionArea';
 import {usePanelLayout} from '../usePanelLayout';
@@ -27,7 +27,7 @@ export function PortraitDraftView({router}) {
                 <PortraitTeam slotGroup="allies" router={router} />
                 <PortraitTeam slotGroup="enemies" router={router} />
                 <PortraitBans router={router} />
-                <BuildStrip router={router} width={width} />
+                <PanelBuildStrip router={router} width={width} />
                 <SuggestionArea router={router} width={width} />
             </ScrollView>
         </>

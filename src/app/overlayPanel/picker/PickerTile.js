@@ -14,7 +14,7 @@ export const PickerTile = memo(function PickerTile({hero, slotGroup, isMyHero, o
 
     return (
         <Touchable
-            aria-label={slotGroup ? `${heroName}, ${t(`slot.usedAs.${slotGroup}`)}` : heroName}
+            aria-label={slotGroup ? `${heroName}, ${t(`slot.groupLabels.${slotGroup}`)}` : heroName}
             disabled={slotGroup !== undefined}
             isDimmed={false}
             onPress={() => onSelectHero(hero.id)}

@@ -5,9 +5,9 @@ import {usePanelLayout} from '../usePanelLayout';
 import {BanHeader} from './BanHeader';
 import {LaneFilterOptions} from './LaneFilterOptions';
 import {NoSuggestions} from './NoSuggestions';
+import {PanelSuggestionRow} from './PanelSuggestionRow';
 import {PickHeader} from './PickHeader';
 import {SideTiles} from './SideTiles';
-import {SuggestionRow} from './SuggestionRow';
 import {SwapListsButton} from './SwapListsButton';
 import {useSuggestionLists} from './useSuggestionLists';
 
@@ -53,7 +53,7 @@ export function SuggestionLists({router, width}) {
             <View style={[styles.body, isLandscape && layout.fill]}>
                 <View style={layout.fill}>
                     {mainList.suggestions.map((suggestion, rankIndex) => (
-                        <SuggestionRow
+                        <PanelSuggestionRow
                             key={rankIndex}
                             kind={mainList.kind}
                             suggestion={suggestion}

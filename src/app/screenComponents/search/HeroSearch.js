@@ -46,7 +46,7 @@ export function HeroSearch({header, likelySection, slotGroupsByHeroId, getCellPr
             <HeroCell
                 key={hero.id}
                 hero={hero}
-                usedGroup={slotGroupsByHeroId?.get(hero.id)}
+                slotGroup={slotGroupsByHeroId?.get(hero.id)}
                 onSelect={onSelectHero}
                 style={styles.cell}
                 {...getCellProps?.(hero)}

@@ -5,7 +5,7 @@ import {useLocalization} from 'app/i18n';
 import {HeroBanner, ItemSheet, Screen} from 'app/screenComponents';
 import {useCatalog} from 'app/store';
 import {colors, layout, spacing} from 'app/theme';
-import {DurationSection} from './DurationSection';
+import {HeroDurationSection} from './HeroDurationSection';
 import {HeroPoolChip} from './HeroPoolChip';
 import {HeroPreparations} from './HeroPreparations';
 import {HeroRelations} from './HeroRelations';
@@ -50,7 +50,7 @@ export function HeroDetailScreen({heroId, onBack, onOpenHero, onAddPreparation, 
                 <RateChart heroId={heroId} />
                 <HeroRelations heroId={heroId} onOpenHero={onOpenHero} />
                 <ItemsAgainstHero heroId={heroId} onOpenItem={setSheetItem} />
-                <DurationSection heroId={heroId} />
+                <HeroDurationSection heroId={heroId} />
                 <LaneBuilds hero={hero} lane={lane} onSelectLane={setSelectedLane} onOpenItem={setSheetItem} />
                 <HeroPreparations heroId={heroId} onEdit={onEditPreparation} />
             </ScrollView>

@@ -5,8 +5,8 @@ import {useLocalization} from 'app/i18n';
 import {colors, spacing} from 'app/theme';
 import {BuildCard} from './BuildCard';
 import {DamageSection} from './DamageSection';
-import {DurationSection} from './DurationSection';
 import {MatchupSection} from './MatchupSection';
+import {TeamDurationSection} from './TeamDurationSection';
 
 /** The content of the Draft screen's Match tab. Renders nothing without the player's hero and five enemies. */
 export function MatchSummary({onOpenBuild, onNextMatch}) {
@@ -20,7 +20,7 @@ export function MatchSummary({onOpenBuild, onNextMatch}) {
         <View style={styles.summary}>
             <BuildCard build={match.build} onPress={onOpenBuild} />
             <MatchupSection match={match} />
-            {match.durations && <DurationSection durations={match.durations} />}
+            {match.durations && <TeamDurationSection durations={match.durations} />}
             <DamageSection physicalPercent={match.physicalPercent} threatTag={match.threatTag} />
             <Button icon="restart" label={t('nextMatch.title')} onPress={onNextMatch} style={styles.nextMatch} />
         </View>

@@ -55,7 +55,7 @@ describe('an ad', () => {
     });
 });
 
-describe('an ad without an answer', () => {
+describe('an ad that never settles', () => {
     let resolveAd;
 
     beforeEach(async () => {

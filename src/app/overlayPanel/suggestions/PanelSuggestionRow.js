@@ -6,12 +6,12 @@ import {useLocalization} from 'app/i18n';
 import {gameIconSizes, layout, sizes, spacing} from 'app/theme';
 import {usePanelLayout} from '../usePanelLayout';
 import {ActionMark} from './ActionMark';
-import {EvidenceLine} from './EvidenceLine';
+import {PanelEvidenceLine} from './PanelEvidenceLine';
 import {selectRowEvidence} from './selectRowEvidence';
 import {SUGGESTION_KINDS} from './suggestionKinds';
 import {SuggestionTitle} from './SuggestionTitle';
 
-export function SuggestionRow({kind, suggestion, width, onSelectHero}) {
+export function PanelSuggestionRow({kind, suggestion, width, onSelectHero}) {
     const localization = useLocalization();
     const {isLandscape, isSmall} = usePanelLayout();
     const {laneFilter} = useLaneFilter();
@@ -52,7 +52,9 @@ export function SuggestionRow({kind, suggestion, width, onSelectHero}) {
                         {reason}
                     </Text>
                 ) : (
-                    lines.map((line, lineIndex) => <EvidenceLine key={lineIndex} evidence={line} width={textWidth} />)
+                    lines.map((line, lineIndex) => (
+                        <PanelEvidenceLine key={lineIndex} evidence={line} width={textWidth} />
+                    ))
                 )}
             </View>
         </Touchable>

@@ -10,7 +10,7 @@ import {MyHeroesFirstSwitch} from './MyHeroesFirstSwitch';
 import {PortraitBuildStrip} from './PortraitBuildStrip';
 
 /** My build, which opens the match view. While my slot is empty, the strip has the controls for choosing a hero. */
-export function BuildStrip({router, width}) {
+export function PanelBuildStrip({router, width}) {
     const {t, getHeroName} = useLocalization();
     const {isLandscape} = usePanelLayout();
     const build = useMyBuild();

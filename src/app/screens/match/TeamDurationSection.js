@@ -3,7 +3,7 @@ import {describeTeamDurations, DurationChart, DurationLegend} from 'app/componen
 import {useLocalization} from 'app/i18n';
 import {MatchSection} from './MatchSection';
 
-export function DurationSection({durations}) {
+export function TeamDurationSection({durations}) {
     const {t} = useLocalization();
     const {series, sentence} = describeTeamDurations(durations, {t, isCompact: false});
 

@@ -6,7 +6,7 @@ import {spacing} from 'app/theme';
 
 const VARIANTS = ['caption', 'micro'];
 
-export function EvidenceLine({evidence, width}) {
+export function PanelEvidenceLine({evidence, width}) {
     const measureText = useTextMeasure();
     const {entries, variant} = fitEvidence({evidence, width, measureText, variants: VARIANTS, gap: spacing.sm});
 

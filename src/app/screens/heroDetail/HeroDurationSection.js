@@ -7,7 +7,7 @@ import {spacing} from 'app/theme';
 import {summarizeHeroDurations} from 'core/match';
 
 /** The hero's win rate by match length. Renders nothing when the pack has none for this hero. */
-export function DurationSection({heroId}) {
+export function HeroDurationSection({heroId}) {
     const {t} = useLocalization();
     const durations = summarizeHeroDurations({catalog: useCatalog(), heroId});
     if (durations === null) {
