@@ -4,5 +4,4 @@ export {describeTeamDurations} from './describeTeamDurations';
 export {DurationChart} from './DurationChart';
 export {DurationLegend} from './DurationLegend';
 export {HeroDurations} from './HeroDurations';
-export {HeroIcon} from './HeroIcon';
 export {MatchupPoints} from './MatchupPoints';

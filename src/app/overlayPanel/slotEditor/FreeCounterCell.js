@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {CornerMark, FittedName, Icon, Text, TierBadge, Touchable} from 'app/components';
-import {HeroIcon, MatchupPoints} from 'app/components/match';
+import {HeroIcon} from 'app/components/hero';
+import {MatchupPoints} from 'app/components/match';
 import {useLocalization} from 'app/i18n';
 import {gameIconSizes, iconSizes, layout, spacing} from 'app/theme';
 import {usePanelLayout} from '../usePanelLayout';

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {Text, Touchable} from 'app/components';
-import {HeroIcon} from 'app/components/match';
+import {HeroIcon} from 'app/components/hero';
 import {useLaneFilter} from 'app/hooks/useLaneFilter';
 import {useLocalization} from 'app/i18n';
 import {gameIconSizes, layout, sizes, spacing} from 'app/theme';

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
-import {GameIcon, Icon, IconLabel, Text, Touchable} from 'app/components';
+import {Icon, IconLabel, Text, Touchable} from 'app/components';
+import {HeroIcon} from 'app/components/hero';
 import {useLocalization} from 'app/i18n';
 import {useActions, useCatalog} from 'app/store';
 import {colors, gameIconSizes, LANE_ICONS, layout, spacing} from 'app/theme';
@@ -34,7 +35,7 @@ export function PreparationRow({preparation, onEdit}) {
                 onAccessibilityAction={handleDelete}
                 onPress={() => onEdit(preparation)}
                 style={[layout.tightRow, styles.row]}>
-                <GameIcon kind="hero" iconKey={catalog.heroesById.get(heroId).iconKey} size={gameIconSizes.large} />
+                <HeroIcon heroId={heroId} size={gameIconSizes.large} />
                 <View style={styles.lines}>
                     <Text variant="name" maxFontScale={MAX_NAME_FONT_SCALE}>
                         {getHeroName(heroId)}

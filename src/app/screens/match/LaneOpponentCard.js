@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {Icon, IconLabel, Text, Touchable} from 'app/components';
-import {DAMAGE_APPEARANCES, getRelationAppearance, HeroIcon, MatchupPoints} from 'app/components/match';
+import {HeroIcon} from 'app/components/hero';
+import {DAMAGE_APPEARANCES, getRelationAppearance, MatchupPoints} from 'app/components/match';
 import {useLocalization} from 'app/i18n';
 import {colors, gameIconSizes, iconSizes, layout, radius, spacing} from 'app/theme';
 

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {CornerMark, FittedName, Text, Touchable} from 'app/components';
-import {HeroIcon} from 'app/components/match';
+import {HeroIcon} from 'app/components/hero';
 import {useLocalization} from 'app/i18n';
 import {colors, gameIconSizes, iconSizes, radius, spacing} from 'app/theme';
 

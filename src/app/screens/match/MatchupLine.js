@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {IconLabel, Text} from 'app/components';
-import {getRelationAppearance, HeroIcon, MatchupPoints} from 'app/components/match';
+import {HeroIcon} from 'app/components/hero';
+import {getRelationAppearance, MatchupPoints} from 'app/components/match';
 import {useFontScale} from 'app/hooks/useFontScale';
 import {useLocalization} from 'app/i18n';
 import {gameIconSizes, layout, spacing} from 'app/theme';

@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
-import {FittedName, GameIcon, Text} from 'app/components';
+import {FittedName, Text} from 'app/components';
+import {HeroIcon} from 'app/components/hero';
 import {useLayoutWidth} from 'app/hooks/useLayoutWidth';
 import {useLocalization} from 'app/i18n';
-import {useCatalog} from 'app/store';
 import {addAlpha, colors, gameIconSizes, layout, radius, spacing} from 'app/theme';
 
 const MAX_CELL_COUNT = 6;
@@ -11,7 +11,6 @@ const MIN_CELL_WIDTH = gameIconSizes.card + spacing.xs;
 /** One row of heroes. When they do not all fit, the last cell counts the rest. */
 export function HeroPreviewRow({heroIds}) {
     const {t, getHeroName} = useLocalization();
-    const catalog = useCatalog();
     const [rowWidth, handleLayout] = useLayoutWidth();
     const cellCount = rowWidth < MAX_CELL_COUNT * MIN_CELL_WIDTH ? MAX_CELL_COUNT - 1 : MAX_CELL_COUNT;
     const visibleHeroIds = heroIds.length > cellCount ? heroIds.slice(0, cellCount - 1) : heroIds;
@@ -22,7 +21,7 @@ export function HeroPreviewRow({heroIds}) {
         <View onLayout={handleLayout} style={styles.row}>
             {visibleHeroIds.map((heroId) => (
                 <View key={heroId} style={cellStyle}>
-                    <GameIcon kind="hero" iconKey={catalog.heroesById.get(heroId).iconKey} size={gameIconSizes.card} />
+                    <HeroIcon heroId={heroId} size={gameIconSizes.card} />
                     <FittedName name={getHeroName(heroId)} />
                 </View>
             ))}

@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {CornerMark, GameIcon, Glow, RateBar, Text, TierBadge, Touchable} from 'app/components';
-import {useTextMeasure} from 'app/hooks/useTextMeasure';
+import {useTextFit} from 'app/hooks/useTextFit';
 import {useLocalization} from 'app/i18n';
 import {describeTierRow} from 'app/i18n/describeTierRow';
 import {gameIconSizes, iconSizes, layout, spacing} from 'app/theme';
@@ -21,20 +21,18 @@ export const TierListRow = memo(function TierListRow({
 }) {
     const localization = useLocalization();
     const {t, getPackText, formatPercent} = localization;
-    const measureText = useTextMeasure();
+    const fitText = useTextFit();
     const name = getPackText(hero.names);
     const roleNames = hero.roles.map((role) => t(`roles.${role}`));
     const rolesText = roleNames.join(' · ');
+    const nameFit = fitText({texts: [name], variants: ['name', 'label', 'micro'], width: nameWidth});
+    const rolesFit = fitText({texts: [rolesText], variants: ['caption', 'micro'], width: nameWidth});
     const labelParts = [
         name,
         describeTierRow(tierRow, localization),
         ...roleNames,
         patchChange && t(`tierList.patchChanges.${patchChange}`),
     ];
-
-    function findFittingVariant(text, variants) {
-        return variants.find((variant) => measureText(text, variant) <= nameWidth) ?? 'micro';
-    }
 
     return (
         <Touchable
@@ -48,8 +46,8 @@ export const TierListRow = memo(function TierListRow({
                 {patchChange && <CornerMark isOutlined {...PATCH_CHANGE_MARKS[patchChange]} />}
             </View>
             <View style={layout.fill}>
-                <Text variant={findFittingVariant(name, ['name', 'label'])}>{name}</Text>
-                <Text variant={findFittingVariant(rolesText, ['caption'])} color="secondary">
+                <Text variant={nameFit.variant}>{name}</Text>
+                <Text variant={rolesFit.variant} color="secondary">
                     {rolesText}
                 </Text>
             </View>

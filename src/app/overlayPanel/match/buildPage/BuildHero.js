@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import {FittedName, IconLabel, Text} from 'app/components';
-import {HeroIcon} from 'app/components/match';
+import {HeroIcon} from 'app/components/hero';
 import {useLocalization} from 'app/i18n';
 import {gameIconSizes, iconSizes, LANE_ICONS, layout} from 'app/theme';
 

@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 import {Text} from 'app/components';
-import {getRelationAppearance, HeroIcon, MatchupPoints} from 'app/components/match';
+import {HeroIcon} from 'app/components/hero';
+import {getRelationAppearance, MatchupPoints} from 'app/components/match';
 import {useTextMeasure} from 'app/hooks/useTextMeasure';
 import {useLocalization} from 'app/i18n';
 import {gameIconSizes, layout, spacing} from 'app/theme';

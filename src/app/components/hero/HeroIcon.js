@@ -1,6 +1,7 @@
+import {GameIcon} from 'app/components';
 import {useCatalog} from 'app/store';
-import {GameIcon} from '../GameIcon';
 
+/** `GameIcon` for a caller that has only the hero's id. */
 export function HeroIcon({heroId, size}) {
     const {heroesById} = useCatalog();
 
