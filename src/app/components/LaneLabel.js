@@ -2,7 +2,7 @@ import {useLocalization} from 'app/i18n';
 import {iconSizes, LANE_ICONS} from 'app/theme';
 import {IconLabel} from './IconLabel';
 
-export function LaneLabel({lane, color = 'ally', style}) {
+export function LaneLabel({lane, color = 'ally'}) {
     const {t} = useLocalization();
 
     return (
@@ -12,7 +12,6 @@ export function LaneLabel({lane, color = 'ally', style}) {
             variant="label"
             color={color}
             label={t(`laneTitles.${lane}`)}
-            style={style}
         />
     );
 }

@@ -19,7 +19,6 @@ export {MyHeroesFirstRow} from './MyHeroesFirstRow';
 export {Notice} from './Notice';
 export {OptionRow} from './OptionRow';
 export {RateBar} from './RateBar';
-export {RecoveryView} from './RecoveryView';
 export {ResetButton} from './ResetButton';
 export {RetainedView} from './RetainedView';
 export {ScreenHeader} from './ScreenHeader';

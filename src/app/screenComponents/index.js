@@ -6,6 +6,7 @@ export {HeroSearch} from './search/HeroSearch';
 export {ItemSheet} from './ItemSheet';
 export {LaneSheet} from './LaneSheet';
 export {NoSearchResults} from './search/NoSearchResults';
+export {PointsNote} from './match/PointsNote';
 export {PreparationRow} from './preparation/PreparationRow';
 export {RoleFilter} from './search/RoleFilter';
 export {Screen} from './Screen';

@@ -1,3 +1,4 @@
+// Imported by path, because the index of app/i18n imports the store.
 import {getTranslator, selectLanguage} from 'app/i18n/translator';
 import {getAccessStatus, grantUnlock, startTrial} from 'core/overlayAccess';
 import {MINUTE_MS} from 'core/time';

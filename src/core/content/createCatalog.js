@@ -1,3 +1,4 @@
+// Imported by path, because the index of core/search imports core/content.
 import {createSearchIndex} from 'core/search/createSearchIndex';
 import {sortByKey} from 'core/sortByKey';
 import {RANK_BANDS} from './constants';

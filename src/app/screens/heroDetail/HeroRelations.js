@@ -1,5 +1,5 @@
 import {useLocalization} from 'app/i18n';
-import {PointsNote} from 'app/screenComponents/match';
+import {PointsNote} from 'app/screenComponents';
 import {useCatalog} from 'app/store';
 import {listMatchups} from 'core/content';
 import {RelatedHeroes} from './RelatedHeroes';

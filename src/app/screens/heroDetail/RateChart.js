@@ -1,7 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {RateBar, Text, TierBadge} from 'app/components';
-import {useLocalization} from 'app/i18n';
-import {describeTierRow} from 'app/i18n/describeTierRow';
+import {describeTierRow, useLocalization} from 'app/i18n';
 import {useCatalog, useRankBand} from 'app/store';
 import {colors, iconSizes, layout, spacing} from 'app/theme';
 import {RANK_BANDS} from 'core/content';

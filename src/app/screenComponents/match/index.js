@@ -1,1 +1,0 @@
-export {PointsNote} from './PointsNote';
