@@ -1,4 +1,4 @@
-import {createEmptyDraft, findEmptySlot, getMyHeroId, isMySlot, resetDraft} from 'core/draft';
+import {createEmptyDraft, findEmptySlot, getMyHeroId, getSlotHeroId, isMySlot, resetDraft} from 'core/draft';
 import {listTileHeroes} from 'core/entry';
 import {createPickerSimulator} from './createPickerSimulator';
 
@@ -41,7 +41,7 @@ export function playLobby({catalog, rankBand, lobby}) {
     const picker = createPickerSimulator({catalog, draft});
     const turns = listLobbyTurns(lobby);
     const myPick = turns.flat().find(({slot}) => isMySlot(draft, slot));
-    const isPending = ({slot}) => picker.draft[slot.slotGroup][slot.slotIndex] === null;
+    const isPending = ({slot}) => getSlotHeroId(picker.draft, slot) === null;
     const taps = [];
     let didSuggestOnMyTurn = true;
 

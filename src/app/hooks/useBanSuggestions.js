@@ -1,5 +1,5 @@
 import {useActions, useDraftContext} from 'app/store';
-import {findEmptySlot} from 'core/draft';
+import {isGroupFull} from 'core/draft';
 import {suggestBans} from 'core/suggestions';
 import {useMyHeroes} from './useMyHeroes';
 
@@ -8,7 +8,7 @@ export function useBanSuggestions() {
     const {addBan} = useActions();
     const {catalog, draft, rankBand} = useDraftContext();
     const myHeroes = useMyHeroes();
-    const areBansFull = findEmptySlot(draft, 'bans') === null;
+    const areBansFull = isGroupFull(draft, 'bans');
 
     return {
         suggestions: areBansFull ? [] : suggestBans({catalog, draft, rankBand, myHeroes}),

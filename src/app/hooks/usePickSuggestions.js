@@ -1,5 +1,5 @@
 import {useActions, useAppState, useDraftContext} from 'app/store';
-import {findEmptySlot, listOfferedLanes} from 'core/draft';
+import {isGroupFull, listOfferedLanes} from 'core/draft';
 import {suggestPicks} from 'core/suggestions';
 import {useLaneFilter} from './useLaneFilter';
 import {useMyHeroes} from './useMyHeroes';
@@ -11,7 +11,7 @@ export function usePickSuggestions() {
     const {laneFilter, setLaneFilter} = useLaneFilter();
     const myHeroes = useMyHeroes();
     const isMyHeroesFirst = useAppState(({settings}) => settings.isMyHeroesFirst);
-    const isTeamFull = findEmptySlot(draft, 'allies') === null;
+    const isTeamFull = isGroupFull(draft, 'allies');
 
     return {
         suggestions: isTeamFull

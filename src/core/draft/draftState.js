@@ -82,6 +82,28 @@ export function findEmptySlot(draft, slotGroup) {
 }
 
 /**
+ * Returns true when the group has no empty slot.
+ *
+ * @param {DraftState} draft
+ * @param {SlotGroup} slotGroup
+ * @returns {boolean}
+ */
+export function isGroupFull(draft, slotGroup) {
+    return !draft[slotGroup].includes(null);
+}
+
+/**
+ * Returns the hero in a slot, or null while that slot is empty.
+ *
+ * @param {DraftState} draft
+ * @param {Slot} slot
+ * @returns {string | null}
+ */
+export function getSlotHeroId(draft, {slotGroup, slotIndex}) {
+    return draft[slotGroup][slotIndex];
+}
+
+/**
  * Returns true when the draft has no hero and no lane.
  *
  * @param {DraftState} draft

@@ -1,5 +1,5 @@
-import {countPicks, findEmptySlot, isMySlot, listHeroIds} from 'core/draft';
-import {findCurrentPickSlot, findFirstPickSlot, findPickSlotAfter, getSlotHeroId, isMyOpenTurn} from './pickOrder';
+import {countPicks, findEmptySlot, getSlotHeroId, isMySlot, listHeroIds} from 'core/draft';
+import {findCurrentPickSlot, findFirstPickSlot, findPickSlotAfter, isMyOpenTurn} from './pickOrder';
 
 /** @import {DraftState, Slot, SlotGroup} from 'core/draft' */
 

@@ -1,5 +1,4 @@
-import {SLOT_GROUPS} from 'core/draft';
-import {getSlotHeroId} from './pickOrder';
+import {getSlotHeroId, SLOT_GROUPS} from 'core/draft';
 
 /** @import {DraftState, Slot} from 'core/draft' */
 

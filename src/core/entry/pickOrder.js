@@ -1,4 +1,4 @@
-import {findEmptySlot, getMyHeroId, isMySlot} from 'core/draft';
+import {findEmptySlot, getMyHeroId, getSlotHeroId, isMySlot} from 'core/draft';
 
 /** @import {DraftState, Slot, TeamGroup} from 'core/draft' */
 
@@ -25,10 +25,6 @@ export function listPickTurns(firstPickGroup) {
 
         return slotIndexes.map((slotIndex) => ({slotGroup, slotIndex}));
     });
-}
-
-export function getSlotHeroId(draft, {slotGroup, slotIndex}) {
-    return draft[slotGroup][slotIndex];
 }
 
 function isSameSlot(first, second) {

@@ -4,7 +4,7 @@ import {SlotCount} from 'app/components/draft';
 import {useLocalization} from 'app/i18n';
 import {useDraft} from 'app/store';
 import {colors, layout, sizes} from 'app/theme';
-import {findEmptySlot, SLOT_GROUPS} from 'core/draft';
+import {isGroupFull, SLOT_GROUPS} from 'core/draft';
 import {usePanelLayout} from '../usePanelLayout';
 
 export function GroupSwitch({selectedGroup, onSelectGroup, style}) {
@@ -23,7 +23,7 @@ export function GroupSwitch({selectedGroup, onSelectGroup, style}) {
                         key={slotGroup}
                         role="tab"
                         aria-selected={isSelected}
-                        disabled={!isSelected && findEmptySlot(draft, slotGroup) === null}
+                        disabled={!isSelected && isGroupFull(draft, slotGroup)}
                         onPress={() => onSelectGroup(slotGroup)}
                         style={[
                             layout.center,

@@ -4,7 +4,7 @@ import {useMyHeroes} from 'app/hooks/useMyHeroes';
 import {useLocalization} from 'app/i18n';
 import {useActions, useDraftContext} from 'app/store';
 import {layout, sizes, spacing} from 'app/theme';
-import {findEmptySlot} from 'core/draft';
+import {isGroupFull} from 'core/draft';
 import {listFreeCounters} from 'core/match';
 import {usePanelLayout} from '../usePanelLayout';
 import {FreeCounterCell} from './FreeCounterCell';
@@ -19,7 +19,7 @@ export function FreeCounterList({enemyId, onChange}) {
     const myHeroes = useMyHeroes();
     const {isLandscape, isSmall} = usePanelLayout();
     const counters = listFreeCounters({catalog, draft, enemyId, rankBand, myHeroes});
-    const canPick = counters.length > 0 && findEmptySlot(draft, 'allies') !== null;
+    const canPick = counters.length > 0 && !isGroupFull(draft, 'allies');
     const cellSize = {width: isLandscape ? '50%' : '100%', minHeight: isSmall ? sizes.panelTouchTarget : sizes.bar};
 
     function pickHero(heroId) {

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {MatchSummary} from 'app/screens/match/MatchSummary';
 import {useAppState} from 'app/store';
 import {colors, layout, spacing} from 'app/theme';
-import {findEmptySlot} from 'core/draft';
+import {isGroupFull} from 'core/draft';
 import {AdviceTabs} from './AdviceTabs';
 import {BanSuggestions} from './BanSuggestions';
 import {BuildStrip} from './BuildStrip';
@@ -13,7 +13,7 @@ import {useAdviceTabs} from './useAdviceTabs';
 /** Everything under the slots: the build strip, and the Pick, Ban and Match tabs. */
 export function AdviceSection({onOpenPicker, onOpenBuild, onOpenHeroPool, onNextMatch}) {
     const {tabs, selectedTab, selectTab} = useAdviceTabs();
-    const canPick = useAppState(({draft}) => findEmptySlot(draft, 'allies') !== null);
+    const canPick = useAppState(({draft}) => !isGroupFull(draft, 'allies'));
     const isMatchSelected = selectedTab === 'match';
 
     return (
