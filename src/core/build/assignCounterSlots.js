@@ -12,6 +12,7 @@ const MAX_ALSO_CONSIDER_COUNT = 2;
  * @property {RuleMatch[]} matches The matches that `item` satisfies, highest priority first.
  */
 
+/** Returns true for an item of the movement category, of which a build has exactly one. */
 export function isBoots(item) {
     return item.category === 'movement';
 }

@@ -24,6 +24,7 @@ export function assignAutomaticLane(catalog, draft, slotIndex) {
     return updateSlot(draft, 'allyLanes', slotIndex, hero ? findAutomaticLane(hero, draft, slotIndex) : null);
 }
 
+/** Returns a copy of `draft` with `lane` as the manual lane of the ally at `slotIndex`. */
 export function assignManualLane(draft, slotIndex, lane) {
     return updateSlot(updateSlot(draft, 'laneManual', slotIndex, true), 'allyLanes', slotIndex, lane);
 }

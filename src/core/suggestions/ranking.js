@@ -1,6 +1,9 @@
 import {indexSlotGroupsByHeroId} from 'core/draft';
 
+/** Each tier's value in a score, before the tier weight. */
 export const TIER_SCORES = {S: 1, A: 0.8, B: 0.6, C: 0.4, D: 0.2};
+
+/** The length of the pick list and of the ban list. */
 export const SUGGESTION_COUNT = 5;
 
 const SCORE_TOLERANCE = 1e-9;

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
+import {Text} from 'app/components';
 import {useLocalization} from 'app/i18n';
 import {colors, typography} from 'app/theme';
-import {Text} from '../Text';
 import {BASELINE_RATE} from './createChartScale';
 
 export const AXIS_WIDTH = 22;

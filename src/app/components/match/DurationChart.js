@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
+import {Text} from 'app/components';
 import {useLocalization} from 'app/i18n';
 import {SLOT_GROUP_COLORS, spacing} from 'app/theme';
-import {Text} from '../Text';
 import {createChartScale} from './createChartScale';
 import {AXIS_WIDTH, DurationAxis, LABEL_ROW_HEIGHT} from './DurationAxis';
 import {DurationBar} from './DurationBar';

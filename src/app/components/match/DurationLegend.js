@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
+import {Text} from 'app/components';
 import {layout, SLOT_GROUP_COLORS} from 'app/theme';
-import {Text} from '../Text';
 import {getSeriesStyle} from './seriesStyles';
 
 /** TalkBack skips the legend, because each bucket of the chart names its series. */

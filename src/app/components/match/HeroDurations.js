@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
+import {Text} from 'app/components';
 import {useLocalization} from 'app/i18n';
 import {spacing} from 'app/theme';
-import {Text} from '../Text';
 import {DurationChart} from './DurationChart';
 
 /** One hero's win rate by match length. `durations` is the result of `summarizeHeroDurations`. */

@@ -1,5 +1,5 @@
+import {Text} from 'app/components';
 import {useLocalization} from 'app/i18n';
-import {Text} from '../Text';
 
 /** A matchup's signed points. Renders nothing when `points` is null. */
 export function MatchupPoints({points, variant = 'figure', ...textProps}) {

@@ -4,7 +4,7 @@ import {usePickSuggestions} from 'app/hooks/usePickSuggestions';
 import {useAppState} from 'app/store';
 import {isBanPhase} from 'core/draft';
 
-const SUGGESTION_COUNT = 3;
+const ROW_COUNT = 3;
 
 /**
  * Returns the current phase's list as `mainList` and the other as `sideList`, until the player swaps them. Each list is
@@ -17,10 +17,10 @@ export function useSuggestionLists() {
     const doBansLead = prefersBans && !bans.areBansFull;
     const pickList = {
         kind: 'pick',
-        suggestions: picks.suggestions.slice(0, SUGGESTION_COUNT),
+        suggestions: picks.suggestions.slice(0, ROW_COUNT),
         onSelectHero: picks.pickHero,
     };
-    const banList = {kind: 'ban', suggestions: bans.suggestions.slice(0, SUGGESTION_COUNT), onSelectHero: bans.banHero};
+    const banList = {kind: 'ban', suggestions: bans.suggestions.slice(0, ROW_COUNT), onSelectHero: bans.banHero};
 
     return {
         mainList: doBansLead ? banList : pickList,

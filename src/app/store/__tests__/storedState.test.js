@@ -1,7 +1,7 @@
 import {createDraft, createPack} from 'test/factories';
 import version1Pack from 'test/fixtures/pack-1.0.0.json';
 import {createTestServices, flushPromises, startStore} from 'test/startStore';
-import storageOfFirstRelease from './storageRelease1.0.0.json';
+import version1Storage from './storageRelease1.0.0.json';
 import storageWithHeroPool from './storageRelease1.1.0.json';
 
 function createServicesWith(envelopesByKey) {
@@ -73,7 +73,7 @@ it.each([
 
 // The fixtures are what phones hold. When a format changes, add a migration and leave them as they are.
 describe.each([
-    ['1.0.0', storageOfFirstRelease],
+    ['1.0.0', version1Storage],
     ['1.1.0', storageWithHeroPool],
 ])('the storage of release %s', (_, fixture) => {
     it('opens whole', async () => {
@@ -98,7 +98,7 @@ describe.each([
 });
 
 it('has "My heroes first" off in the settings of release 1.0.0', async () => {
-    const store = await startStore(createServicesWith(storageOfFirstRelease));
+    const store = await startStore(createServicesWith(version1Storage));
 
     expect(store.getState().settings.isMyHeroesFirst).toBe(false);
 });
