@@ -41,7 +41,11 @@ export function renderPanel(options = {}) {
     return renderSurface((store) => <OverlayPanel store={store} />, options);
 }
 
-/** Presses the first match, since the picker lists a likely hero twice. */
+export function getButton(name) {
+    return screen.getByRole('button', {name});
+}
+
+/** Presses the first match, since a hero in the picker's "Likely" row is also in its grid. */
 export function pressControl(role, name) {
     const [control] = screen.getAllByRole(role, {name});
 
@@ -56,4 +60,13 @@ export async function pressButtons(...names) {
 
 export function pressAndroidBack() {
     return runAndSettle(() => DeviceEventEmitter.emit('hardwareBackPress'));
+}
+
+export function typeQuery(query) {
+    return runAndSettle(() => fireEvent.changeText(screen.getByLabelText('Search heroes'), query));
+}
+
+export async function submitQuery(query) {
+    await typeQuery(query);
+    await runAndSettle(() => fireEvent(screen.getByLabelText('Search heroes'), 'submitEditing'));
 }

@@ -9,7 +9,14 @@ import {createDraft, createPack} from './factories';
 export const NOW_MS = new Date(2027, 0, 8, 10).getTime();
 
 /** Returns stand-in services whose storage holds the given state. `draft` and `settings` may be partial. */
-export function createTestServices({draft, settings, poolHeroIds, preparations = [], trialAgeHours, storedValues} = {}) {
+export function createTestServices({
+    draft,
+    settings,
+    poolHeroIds,
+    preparations = [],
+    trialAgeHours,
+    storedValues,
+} = {}) {
     const services = createStandInServices({getRealTimeMs: () => NOW_MS});
     const storeValue = (key, value) => services.storage.entries.set(key, encodeStoredValue(key, value));
 
@@ -38,6 +45,14 @@ export async function startStore(services, bundledPack = createPack()) {
     await store.actions.startApp();
 
     return store;
+}
+
+export function getPackVersion(store) {
+    return store.getState().catalog.pack.version;
+}
+
+export function getStoredValue(services, key) {
+    return JSON.parse(services.storage.entries.get(key)).value;
 }
 
 /** Lets queued storage writes and overlay transitions finish. */

@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {createPreparation} from 'test/factories';
-import {pressButtons, renderPanel, runAndSettle} from 'test/renderApp';
+import {getButton, pressButtons, renderPanel, runAndSettle} from 'test/renderApp';
 import {renderSizedPanel} from 'test/renderSizedPanel';
 
 const NINE_PICKS = {
@@ -13,10 +13,6 @@ const TEN_PICKS = {
     allies: [...NINE_PICKS.allies, 'franco'],
     allyLanes: [...NINE_PICKS.allyLanes, 'roam'],
 };
-
-function getButton(name) {
-    return screen.getByRole('button', {name});
-}
 
 function getBuildTab() {
     return screen.getByRole('tab', {name: 'Build'});

@@ -1,13 +1,9 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {createPack, createTestCatalog, HERO_OPTIONS} from 'test/factories';
-import {pressButtons, pressControl, renderPanel, runAndSettle} from 'test/renderApp';
+import {getButton, pressButtons, pressControl, renderPanel, runAndSettle} from 'test/renderApp';
 import {renderSizedPanel} from 'test/renderSizedPanel';
 
 const SIX_BAN_NAMES = ['Layla', 'Chou', 'Terizla', 'Valir', 'Ling', 'Fanny'];
-
-function getButton(name) {
-    return screen.getByRole('button', {name});
-}
 
 function listTileNames() {
     return screen.getAllByTestId('fitted-name').map((name) => name.props.children);

@@ -1,6 +1,6 @@
 import {screen, within} from '@testing-library/react-native';
 import {createPack, createVersion1Pack, HERO_OPTIONS} from 'test/factories';
-import {pressButtons, pressControl, renderPanel} from 'test/renderApp';
+import {getButton, pressButtons, pressControl, renderPanel} from 'test/renderApp';
 import {renderSizedPanel} from 'test/renderSizedPanel';
 
 const PICK_PHASE = {enemies: ['valir', 'fanny']};
@@ -11,10 +11,6 @@ const ROAMER_TO_PICK = {
     laneManual: [false, false, false, true],
     myIndex: 3,
 };
-
-function getButton(name) {
-    return screen.getByRole('button', {name});
-}
 
 function countButtons(name) {
     return screen.queryAllByRole('button', {name}).length;

@@ -5,7 +5,7 @@ import {encodeStoredValue} from 'core/storedValues';
 import {createContentHandler} from 'dev/standIns/createContentHandler';
 import {createContentClient} from 'infra/createContentClient';
 import {createPack, HERO_OPTIONS} from 'test/factories';
-import {createTestServices, NOW_MS, startStore} from 'test/startStore';
+import {createTestServices, getPackVersion, NOW_MS, startStore} from 'test/startStore';
 
 jest.useRealTimers();
 
@@ -24,10 +24,6 @@ function connectServices(scenario, {cachedVersion = 2, requiresHttps = false, dr
         ...createTestServices({draft, storedValues: {contentPack: createPack({version: cachedVersion})}}),
         contentClient: createContentClient({serverUrl, requiresHttps, timeoutMs}),
     };
-}
-
-function getPackVersion(store) {
-    return store.getState().catalog.pack.version;
 }
 
 describe.each(['server-error', 'not-found', 'delay', 'html', 'malformed', 'dangling-id', 'oversized'])(

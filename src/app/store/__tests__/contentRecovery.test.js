@@ -1,6 +1,6 @@
 import {HOUR_MS} from 'core/time';
 import {createPack} from 'test/factories';
-import {createTestServices, flushPromises, NOW_MS, startStore} from 'test/startStore';
+import {createTestServices, flushPromises, getPackVersion, NOW_MS, startStore} from 'test/startStore';
 
 let services;
 let serverVersion;
@@ -12,10 +12,6 @@ beforeEach(() => {
         currentVersion === serverVersion ? null : JSON.stringify(createPack({version: serverVersion})),
     );
 });
-
-function getPackVersion(store) {
-    return store.getState().catalog.pack.version;
-}
 
 function enterForegroundAfter(hourCount) {
     services.clock.skippedMs += hourCount * HOUR_MS;

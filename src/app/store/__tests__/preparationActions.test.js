@@ -1,5 +1,5 @@
 import {createPack, createPreparation, HERO_OPTIONS} from 'test/factories';
-import {createTestServices, startStore} from 'test/startStore';
+import {createTestServices, getStoredValue, startStore} from 'test/startStore';
 
 const KAGURA = createPreparation();
 const MIYA = createPreparation({heroId: 'miya', lane: 'gold'});
@@ -16,10 +16,6 @@ async function listHeroIdsAfterRestart() {
     const {preparations} = (await startStore(services)).getState();
 
     return preparations.map(({heroId}) => heroId).sort();
-}
-
-function getStoredValue(key) {
-    return JSON.parse(services.storage.entries.get(key)).value;
 }
 
 it('loses no entry by saving after a failed read', async () => {
@@ -78,7 +74,11 @@ it('stores the chosen talents', async () => {
 
     await store.actions.savePreparation({...CHOU, talentIds: ['rupture', 'tenacity', 'killing-spree']});
 
-    expect(getStoredValue('preparation/chou/exp').talentIds).toEqual(['rupture', 'tenacity', 'killing-spree']);
+    expect(getStoredValue(services, 'preparation/chou/exp').talentIds).toEqual([
+        'rupture',
+        'tenacity',
+        'killing-spree',
+    ]);
 });
 
 it('opens an entry that was saved without talents', async () => {
@@ -90,7 +90,7 @@ it('opens an entry that was saved without talents', async () => {
 it('keeps the id of an entry that is saved again', async () => {
     await (await startStore(services)).actions.savePreparation({...KAGURA, id: undefined, spellId: 'flicker'});
 
-    expect(getStoredValue('preparation/kagura/mid').id).toBe('3f0c1f0e-5b1d-4c57-9a53-0d6f3a1c2b7e');
+    expect(getStoredValue(services, 'preparation/kagura/mid').id).toBe('3f0c1f0e-5b1d-4c57-9a53-0d6f3a1c2b7e');
 });
 
 describe('saving over an entry that a failed key listing hid', () => {
@@ -110,7 +110,7 @@ describe('saving over an entry that a failed key listing hid', () => {
         await store.actions.savePreparation(choices);
         await store.actions.savePreparation(choices);
 
-        expect(getStoredValue('preparation/kagura/mid').spellId).toBe('inspire');
+        expect(getStoredValue(services, 'preparation/kagura/mid').spellId).toBe('inspire');
     });
 });
 

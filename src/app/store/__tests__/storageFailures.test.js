@@ -1,6 +1,6 @@
 import {createAppStore} from 'app/store';
 import {createPack, createPreparation} from 'test/factories';
-import {createTestServices, flushPromises, startStore} from 'test/startStore';
+import {createTestServices, flushPromises, getStoredValue, startStore} from 'test/startStore';
 
 const TRIAL_START = '2027-01-01T00:00:00.000Z';
 const NEWER_FORMAT_TEXT = '{"formatVersion":2,"value":{"unknownField":1}}';
@@ -49,10 +49,6 @@ beforeEach(() => {
 });
 
 afterEach(() => jest.clearAllTimers());
-
-function getStoredValue(key) {
-    return JSON.parse(services.storage.entries.get(key)).value;
-}
 
 describe.each([
     ['fail', createRejectedPromise],
@@ -107,7 +103,7 @@ describe.each([
             applyChange(store.actions);
             await flushPromises();
 
-            expect(getStoredValue(key)).toMatchObject(expectedValue);
+            expect(getStoredValue(services, key)).toMatchObject(expectedValue);
         },
     );
 
@@ -126,7 +122,7 @@ describe.each([
         services.appLifecycle.enterForeground();
         await flushPromises();
 
-        expect(getStoredValue('settings')).toMatchObject({languageOverride: 'id', rankBand: 'high'});
+        expect(getStoredValue(services, 'settings')).toMatchObject({languageOverride: 'id', rankBand: 'high'});
     });
 
     it('an undone draft change keeps the stored draft', async () => {
@@ -137,7 +133,7 @@ describe.each([
         store.actions.undoDraftChange();
         await flushPromises();
 
-        expect(getStoredValue('draft').bans.slice(0, 2)).toEqual(['miya', null]);
+        expect(getStoredValue(services, 'draft').bans.slice(0, 2)).toEqual(['miya', null]);
     });
 
     it('starring a hero that the stored pool has keeps it there', async () => {
@@ -146,7 +142,7 @@ describe.each([
         store.actions.togglePoolHero('chou');
         await flushPromises();
 
-        expect(getStoredValue('heroPool')).toEqual(['chou']);
+        expect(getStoredValue(services, 'heroPool')).toEqual(['chou']);
     });
 
     it('starring a hero leaves "My heroes first" as stored', async () => {
@@ -155,7 +151,7 @@ describe.each([
         store.actions.togglePoolHero('ling');
         await flushPromises();
 
-        expect(getStoredValue('settings').isMyHeroesFirst).toBe(false);
+        expect(getStoredValue(services, 'settings').isMyHeroesFirst).toBe(false);
     });
 });
 

@@ -1,7 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {colors} from 'app/theme';
 import {createCounterRule, createPack, createPreparation, createVersion1Pack} from 'test/factories';
-import {pressButtons, pressControl, renderApp, runAndSettle} from 'test/renderApp';
+import {getButton, pressButtons, pressControl, renderApp, runAndSettle} from 'test/renderApp';
 
 const LING_DRAFT = {allies: ['ling'], allyLanes: ['jungle'], enemies: ['estes', 'franco']};
 const KAGURA_DRAFT = {allies: ['kagura'], allyLanes: ['mid']};
@@ -11,15 +11,11 @@ async function openBuild(options) {
     await pressButtons(/^My hero, /);
 }
 
-function getItemCard(name) {
-    return screen.getByRole('button', {name});
-}
-
 describe('items', () => {
     beforeEach(() => openBuild({draft: LING_DRAFT}));
 
     it('shows the blessing on the boots', () => {
-        expect(getItemCard('Swift Boots')).toHaveTextContent(/Blessing · Ice Retribution/);
+        expect(getButton('Swift Boots')).toHaveTextContent(/Blessing · Ice Retribution/);
     });
 
     it('labels the two core items', () => {
@@ -27,7 +23,7 @@ describe('items', () => {
     });
 
     it('names the item that a counter replaced', () => {
-        expect(getItemCard('Sea Halberd')).toHaveTextContent(/ReplacesHaas Claws/);
+        expect(getButton('Sea Halberd')).toHaveTextContent(/ReplacesHaas Claws/);
     });
 
     it('counts the replaced items', () => {
@@ -39,7 +35,7 @@ describe('items', () => {
     });
 
     it('lists a counter that got no slot', () => {
-        expect(getItemCard('Tough Boots')).toHaveTextContent(/Against Franco/);
+        expect(getButton('Tough Boots')).toHaveTextContent(/Against Franco/);
     });
 
     it('says when it falls back to another lane', async () => {
@@ -74,11 +70,11 @@ describe('counter badges', () => {
     });
 
     it('says "Buy early" on a moved base item', () => {
-        expect(getItemCard('Malefic Roar')).toHaveTextContent(/Buy early/);
+        expect(getButton('Malefic Roar')).toHaveTextContent(/Buy early/);
     });
 
     it('says "Buy early" on a moved replacement', () => {
-        expect(getItemCard('Sea Halberd')).toHaveTextContent(/3Sea Halberd.*Buy early/);
+        expect(getButton('Sea Halberd')).toHaveTextContent(/3Sea Halberd.*Buy early/);
     });
 });
 

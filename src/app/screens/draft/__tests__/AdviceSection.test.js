@@ -1,14 +1,10 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {createPack, createPreparation, HERO_OPTIONS} from 'test/factories';
-import {pressButtons, pressControl, renderApp, runAndSettle} from 'test/renderApp';
+import {getButton, pressButtons, pressControl, renderApp, runAndSettle} from 'test/renderApp';
 
 const PICK_PHASE = {enemies: ['estes']};
 const MY_GOLD_LANE = {allyLanes: ['gold'], laneManual: [true]};
 const MY_HEROES_FIRST = {isMyHeroesFirst: true};
-
-function getButton(name) {
-    return screen.getByRole('button', {name});
-}
 
 function listSuggestedPicks() {
     return screen

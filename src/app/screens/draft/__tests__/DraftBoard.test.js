@@ -1,13 +1,9 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {createPack, HERO_OPTIONS} from 'test/factories';
-import {pressButtons, pressControl, renderApp, runAndSettle} from 'test/renderApp';
+import {getButton, pressButtons, pressControl, renderApp, runAndSettle} from 'test/renderApp';
 
 const MIYA_DRAFT = {allies: ['miya'], allyLanes: ['gold']};
 const GOLD_CONFLICT = {allies: ['miya', 'layla'], allyLanes: ['gold', 'gold']};
-
-function getButton(name) {
-    return screen.getByRole('button', {name});
-}
 
 describe('slots', () => {
     it.each(['longPress', 'accessibilityAction'])('clears a slot on %s', async (eventName) => {

@@ -1,14 +1,5 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
-import {pressButtons, pressControl, renderApp, runAndSettle} from 'test/renderApp';
-
-function typeQuery(query) {
-    return runAndSettle(() => fireEvent.changeText(screen.getByLabelText('Search heroes'), query));
-}
-
-async function submitQuery(query) {
-    await typeQuery(query);
-    await runAndSettle(() => fireEvent(screen.getByLabelText('Search heroes'), 'submitEditing'));
-}
+import {pressButtons, pressControl, renderApp, runAndSettle, submitQuery, typeQuery} from 'test/renderApp';
 
 function getLikelyLabels() {
     return within(screen.getByLabelText('Likely'))

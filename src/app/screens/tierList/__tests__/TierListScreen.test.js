@@ -1,8 +1,8 @@
 import {Keyboard} from 'react-native';
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {CornerMark, RateBar} from 'app/components';
 import {createPack, createPreparation, createVersion1Pack, HERO_OPTIONS} from 'test/factories';
-import {pressButtons, pressControl, renderApp, runAndSettle} from 'test/renderApp';
+import {pressButtons, pressControl, renderApp, submitQuery, typeQuery} from 'test/renderApp';
 
 const ALICE = {id: 'alice', roles: ['tank', 'mage'], lanes: ['exp'], tiersByBand: {low: 'S'}, winRate: 53};
 const PACK_OPTIONS = {heroes: [...HERO_OPTIONS, {...ALICE, patchChange: 'nerfed'}]};
@@ -18,14 +18,6 @@ function getRows() {
 
 function getRowNames() {
     return getRows().map((row) => row.props.accessibilityLabel.split(',')[0]);
-}
-
-function typeQuery(query) {
-    return runAndSettle(() => fireEvent.changeText(screen.getByLabelText('Search heroes'), query));
-}
-
-function submitQuery() {
-    return runAndSettle(() => fireEvent(screen.getByLabelText('Search heroes'), 'submitEditing'));
 }
 
 async function selectLane(laneName) {
@@ -113,17 +105,13 @@ describe('the Tier List', () => {
     });
 
     it('opens the best match on submit', async () => {
-        await typeQuery('fani');
-
-        await submitQuery();
+        await submitQuery('fani');
 
         expect(screen.getByRole('heading', {name: 'Fanny'})).toBeOnTheScreen();
     });
 
     it('opens no hero on submitting punctuation', async () => {
-        await typeQuery('.');
-
-        await submitQuery();
+        await submitQuery('.');
 
         expect(screen.queryByRole('heading', {name: 'Hero'})).toBeNull();
     });
