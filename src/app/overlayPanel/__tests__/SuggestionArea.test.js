@@ -175,12 +175,31 @@ it('has no "My heroes first" switch without heroes', async () => {
     expect(screen.queryByRole('switch')).toBeNull();
 });
 
-it('says what to do next with a full team', async () => {
-    const allies = [...THREE_ALLIES.allies, 'chou', 'franco'];
+describe('with a full team', () => {
+    const draft = {
+        allies: [...THREE_ALLIES.allies, 'chou', 'franco'],
+        allyLanes: [...THREE_ALLIES.allyLanes, 'exp', 'roam'],
+    };
 
-    await renderPanel({draft: {allies, allyLanes: [...THREE_ALLIES.allyLanes, 'exp', 'roam']}});
+    it('says what to do next', async () => {
+        await renderPanel({draft});
 
-    expect(screen.getByText('Tap an empty enemy slot to finish the picks.')).toBeOnTheScreen();
+        expect(screen.getByText('Tap an empty enemy slot to finish the picks.')).toBeOnTheScreen();
+    });
+
+    it.each(['landscape', 'portrait'])('hides the lane filter in %s', async (sizeName) => {
+        await renderSizedPanel(sizeName, {draft});
+
+        expect(countButtons(/^Lane filter/)).toBe(0);
+    });
+
+    it('closes the lane options on the fifth pick', async () => {
+        await renderPanel({draft: {allies: draft.allies.slice(0, 4), allyLanes: draft.allyLanes.slice(0, 4)}});
+
+        await pressButtons(/^Lane filter/, /^Pick Khufra/);
+
+        expect(screen.queryByLabelText('Lane filter')).not.toBeOnTheScreen();
+    });
 });
 
 it('shows evidence on a 1.0.0 pack', async () => {

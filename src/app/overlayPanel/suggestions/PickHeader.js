@@ -6,15 +6,16 @@ import {LANE_FILTER_WIDTH, LaneFilterButton} from './LaneFilterButton';
 import {TeamNotice} from './TeamNotice';
 
 /** The lane filter and the team notice, which is beside it in landscape and above it in portrait. */
-export function PickHeader({offeredLanes, router, width, onOpenFilter}) {
+export function PickHeader({hasFilter, offeredLanes, router, width, onOpenFilter}) {
     const {isLandscape} = usePanelLayout();
     const innerWidth = width - 2 * spacing.xs;
-    const noticeWidth = isLandscape ? innerWidth - LANE_FILTER_WIDTH - spacing.xs : innerWidth;
+    const noticeWidth = isLandscape && hasFilter ? innerWidth - LANE_FILTER_WIDTH - spacing.xs : innerWidth;
     const notice = <TeamNotice offeredLanes={offeredLanes} router={router} width={noticeWidth} />;
+    const filterButton = hasFilter && <LaneFilterButton onPress={onOpenFilter} />;
 
     return isLandscape ? (
         <View style={[layout.tightRow, styles.header]}>
-            <LaneFilterButton onPress={onOpenFilter} />
+            {filterButton}
             <View style={styles.notice}>{notice}</View>
         </View>
     ) : (
@@ -22,7 +23,7 @@ export function PickHeader({offeredLanes, router, width, onOpenFilter}) {
             {notice}
             <View style={layout.spreadRow}>
                 <KindLabel kind="pick" />
-                <LaneFilterButton onPress={onOpenFilter} />
+                {filterButton}
             </View>
         </View>
     );

@@ -29,6 +29,7 @@ export function SuggestionLists({router, width}) {
             <BanHeader router={router} />
         ) : (
             <PickHeader
+                hasFilter={!isTeamFull}
                 offeredLanes={offeredLanes}
                 router={router}
                 width={mainWidth}
@@ -39,7 +40,7 @@ export function SuggestionLists({router, width}) {
     return (
         <>
             <View style={styles.header}>
-                {isFilterOpen && mainList.kind === 'pick' ? (
+                {isFilterOpen && mainList.kind === 'pick' && !isTeamFull ? (
                     <LaneFilterOptions onClose={() => setIsFilterOpen(false)} />
                 ) : (
                     <>
