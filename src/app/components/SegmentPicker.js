@@ -19,7 +19,7 @@ export function SegmentPicker({segments, selectedValue, onSelect, style, ...grou
                         aria-checked={isSelected}
                         onPress={() => onSelect(value)}
                         style={[layout.tightRow, styles.segment, isSelected && styles.selected]}>
-                        {icon && <Icon name={icon} size={iconSizes.md} color={color} />}
+                        {icon && <Icon name={icon} size={iconSizes.md} color={color} style={styles.icon} />}
                         <View>
                             <Text variant="figure" color={color} maxFontScale={1.1}>
                                 {title}
@@ -57,5 +57,7 @@ const styles = StyleSheet.create({
         borderRadius: radius.slot,
     },
     selected: {backgroundColor: colors.accent},
+    // The spare width adds to the gap, and shrinks away in a narrow segment.
+    icon: {flexShrink: 1, width: iconSizes.md + spacing.xxs, minWidth: iconSizes.md},
     subtitle: {marginTop: -spacing.xxs},
 });

@@ -28,5 +28,5 @@ const styles = StyleSheet.create({
     iconFrame: {flex: 1, overflow: 'hidden'},
     icon: {position: 'absolute', width: '116%', height: 'auto', aspectRatio: 1},
     name: {alignSelf: 'center'},
-    tallName: {alignSelf: 'center', marginVertical: spacing.xxs},
+    tallName: {alignSelf: 'center', marginVertical: spacing.xxs, paddingHorizontal: spacing.xxs},
 });
