@@ -32,6 +32,10 @@
             [aria-modal] * {
                 outline: none;
             }
+            /* Yoga gives a text field no intrinsic minimum width. */
+            #phone input {
+                min-width: 0;
+            }
             #root {
                 display: flex;
                 flex-wrap: wrap;

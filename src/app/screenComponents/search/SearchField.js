@@ -59,7 +59,6 @@ const styles = StyleSheet.create({
     focused: {borderColor: colors.accent},
     input: {
         flex: 1,
-        minWidth: 0,
         height: '100%',
         padding: 0,
         color: colors.text,
