@@ -7,8 +7,10 @@ const LING_DRAFT = {allies: ['ling'], allyLanes: ['jungle'], enemies: ['estes', 
 const KAGURA_DRAFT = {allies: ['kagura'], allyLanes: ['mid']};
 
 async function openBuild(options) {
-    await renderApp(options);
+    const {store} = await renderApp(options);
     await pressButtons(/^My hero, /);
+
+    return store;
 }
 
 describe('items', () => {
@@ -157,6 +159,23 @@ describe('item sheet', () => {
         await pressButtons('Sea Halberd', 'Done');
 
         expect(screen.queryByText('Built from')).not.toBeOnTheScreen();
+    });
+});
+
+describe('after my slot is cleared', () => {
+    beforeEach(async () => {
+        const store = await openBuild({draft: LING_DRAFT});
+        await runAndSettle(() => store.actions.clearSlot({slotGroup: 'allies', slotIndex: 0}));
+    });
+
+    it('asks for a hero', () => {
+        expect(screen.getByRole('heading', {name: 'Choose your hero to get a build'})).toBeOnTheScreen();
+    });
+
+    it('opens the picker from "Choose hero"', async () => {
+        await pressButtons('Choose hero');
+
+        expect(screen.getByLabelText('Search heroes')).toBeOnTheScreen();
     });
 });
 
