@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useMatch} from 'app/hooks/useMatch';
 import {useMyBuild} from 'app/store';
+import {findBuildItem} from 'core/build';
 import {usePanelLayout} from '../usePanelLayout';
 import {LandscapeBuildPage} from './buildPage/LandscapeBuildPage';
 import {PortraitBuildPage} from './buildPage/PortraitBuildPage';
@@ -18,7 +19,7 @@ export function MatchView({router}) {
     const [openItemId, setOpenItemId] = useState(null);
 
     // The app or a new pack can change the draft while this view is open, which may remove the item or the match.
-    const openItem = build && [...build.items, ...build.alsoConsider].find(({itemId}) => itemId === openItemId);
+    const openItem = build && findBuildItem(build, openItemId);
     const page = match === null ? 'build' : selectedPage;
 
     if (openItem) {

@@ -6,6 +6,7 @@ import {useLocalization} from 'app/i18n';
 import {BuildItemList, HeroBanner, ItemSheet, Screen} from 'app/screenComponents';
 import {useCatalog, useMyBuild, useMySlot} from 'app/store';
 import {spacing} from 'app/theme';
+import {findBuildItem} from 'core/build';
 import {AlsoConsider} from './AlsoConsider';
 import {BuildHeader} from './BuildHeader';
 import {BuildLaneChip} from './BuildLaneChip';
@@ -30,7 +31,7 @@ export function BuildScreen({onBack, onOpenPicker, onPrepare}) {
         );
     }
     const changedItemCount = build.items.filter((item) => item.replacedItemId !== null).length;
-    const sheetItem = [...build.items, ...build.alsoConsider].find((item) => item.itemId === openItemId);
+    const sheetItem = findBuildItem(build, openItemId);
     const openItem = (item) => setOpenItemId(item.itemId);
     const header = (
         <BuildHeader
