@@ -7,6 +7,7 @@ import {listMatchScenes} from './match';
 import {listOverlayScenes} from './overlay';
 import {listPanelScenes} from './panel';
 import {listPreparationScenes} from './preparation';
+import {listRecoveryScenes} from './recovery';
 
 /**
  * @typedef {object} Scene
@@ -33,5 +34,6 @@ export const SCENES = Object.assign(
         listOverlayScenes,
         listPanelScenes,
         listPreparationScenes,
+        listRecoveryScenes,
     ].map((listScenes) => listScenes(getTranslator('en'))),
 );

@@ -3,9 +3,9 @@ import {layout, spacing} from 'app/theme';
 import {Text} from './Text';
 
 /** A centred message, with the actions that lead out of it as `children`. */
-export function EmptyState({illustration, title, description, children}) {
+export function EmptyState({illustration, title, description, style, children}) {
     return (
-        <View style={[layout.center, styles.container]}>
+        <View style={[layout.center, styles.container, style]}>
             {illustration}
             <Text role="heading" variant="title" style={[layout.centerText, styles.title]}>
                 {title}

@@ -32,7 +32,8 @@ export function RecoveryView({onRetry}) {
             <EmptyState
                 illustration={<Icon name="alert-circle-outline" size={iconSizes.illustration} color="accent" />}
                 title={t('recovery.title')}
-                description={t('recovery.description')}>
+                description={t('recovery.description')}
+                style={styles.message}>
                 <Button label={t('recovery.retry')} onPress={onRetry} />
                 <Button label={t('recovery.reset')} variant="plain" onPress={handleReset} />
             </EmptyState>
@@ -43,4 +44,6 @@ export function RecoveryView({onRetry}) {
 const styles = StyleSheet.create({
     view: {backgroundColor: colors.background},
     content: {flexGrow: 1},
+    // Relative, so that the title's longest word fits the portrait panel.
+    message: {paddingHorizontal: '7%'},
 });
