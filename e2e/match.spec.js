@@ -30,7 +30,7 @@ test('an opponent chosen in the panel shows on the Match tab', async ({page}) =>
     await expect(page.locator('#phone').getByRole('button', {name: /^Gold opponent Chou/i})).toBeVisible();
 });
 
-test('a corrected opponent survives a restart', async ({page, context}) => {
+test('a corrected opponent persists across a restart', async ({page, context}) => {
     await tapControls(page, 'Likely Gold opponent');
     await tapControls(page, /^Chou, EXP$/);
     await page.close();

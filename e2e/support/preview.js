@@ -1,6 +1,6 @@
 import {getTranslator} from '../../src/app/i18n/translator';
 
-/** Longer than the interval in which the app takes a second tap on one spot for half of a double tap. */
+/** Longer than the interval in which the app takes a second tap at one position for half of a double tap. */
 const TAP_INTERVAL_MS = 260;
 
 const CONTROL_ROLES = ['button', 'tab', 'radio', 'switch', 'checkbox', 'link'];

@@ -27,11 +27,11 @@ it('ignores the second half of a double tap that is handled late', async () => {
     expect(await tapSlotThenHero({...FIRST_TOUCH, timestamp: 1150}, 900)).toBeNull();
 });
 
-it('accepts a tap on the same spot after 250 ms', async () => {
+it('accepts a tap at the same position after 250 ms', async () => {
     expect(await tapSlotThenHero({...FIRST_TOUCH, timestamp: 1250})).toBe('chou');
 });
 
-it('accepts a quick tap on another spot', async () => {
+it('accepts a quick tap at another position', async () => {
     expect(await tapSlotThenHero({...FIRST_TOUCH, pageX: 56, timestamp: 1150})).toBe('chou');
 });
 

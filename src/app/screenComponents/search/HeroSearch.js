@@ -104,7 +104,7 @@ export function HeroSearch({header, likelySection, slotGroupsByHeroId, getCellPr
 const styles = StyleSheet.create({
     field: {marginHorizontal: spacing.lg, marginTop: spacing.xs},
     listHeader: {minHeight: spacing.sm},
-    // The top padding is the room for a cell's corner mark.
+    // The top padding reserves space for a cell's corner mark.
     row: {flexDirection: 'row', paddingHorizontal: spacing.md, paddingTop: spacing.xs},
     cell: {width: `${100 / COLUMN_COUNT}%`, height: 78},
 });

@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     },
     titles: {flex: 1, columnGap: spacing.sm},
     title: {paddingVertical: spacing.md},
-    // With less room than this beside the title, the caption moves under it.
+    // With less width than this beside the title, the caption moves under it.
     caption: {flexGrow: 1, flexBasis: 112},
     expandButton: {minHeight: sizes.touchTarget, minWidth: sizes.touchTarget},
     grid: {rowGap: spacing.sm, paddingHorizontal: spacing.sm},

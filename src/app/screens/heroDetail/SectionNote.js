@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import {Text} from 'app/components';
 import {spacing} from 'app/theme';
 
-/** The line that stands in for a section's empty list. */
+/** The text that replaces a section's empty list. */
 export function SectionNote({text}) {
     return (
         <Text variant="detail" color="muted" style={styles.note}>

@@ -8,7 +8,7 @@ const WIN_RATE_WIDTH = 44;
 const PICK_RATE_WIDTH = 46;
 const BAN_RATE_WIDTH = 50;
 
-/** The fixed columns have no room for larger text. */
+/** The fixed columns are too narrow for larger text. */
 export const MAX_COLUMN_FONT_SCALE = 1.1;
 
 export function getNameColumnWidth(listWidth) {

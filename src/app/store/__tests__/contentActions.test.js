@@ -15,7 +15,7 @@ const server = http.createServer(createContentHandler(SERVER_PACK));
 beforeAll(() => once(server.listen(0, '127.0.0.1'), 'listening'));
 afterAll(() => server.close().closeAllConnections());
 
-/** Returns a phone with a cached pack, connected to one scenario of the stand-in server. */
+/** Returns services with a cached pack, connected to one scenario of the stand-in server. */
 function connectServices(scenario, {cachedVersion = 2, requiresHttps = false, draft} = {}) {
     const serverUrl = `http://127.0.0.1:${server.address().port}/${scenario}`;
     const timeoutMs = scenario === 'delay' ? 50 : undefined;
@@ -49,7 +49,7 @@ describe.each(['server-error', 'not-found', 'delay', 'html', 'malformed', 'dangl
 );
 
 describe('a newer pack', () => {
-    it('is used at once', async () => {
+    it('is used immediately', async () => {
         expect(getPackVersion(await startStore(connectServices('fixture')))).toBe(3);
     });
 

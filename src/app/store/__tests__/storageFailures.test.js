@@ -171,7 +171,7 @@ describe('when one read of the settings hangs', () => {
         expect(store.getState().isLoaded).toBe(true);
     });
 
-    it('the settings are read again at once', () => {
+    it('the settings are read again immediately', () => {
         expect(store.getState().settings.rankBand).toBe('top');
     });
 });

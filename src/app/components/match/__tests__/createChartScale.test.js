@@ -4,7 +4,7 @@ it('spans the height with the range of the rates', () => {
     expect(createChartScale({winRates: [46, 58], height: 48})).toMatchObject({upperHeight: 32, lowerHeight: 16});
 });
 
-it('leaves no room under the baseline when every rate is above it', () => {
+it('leaves no space under the baseline when every rate is above it', () => {
     expect(createChartScale({winRates: [52, 58], height: 48})).toMatchObject({upperHeight: 48, lowerHeight: 0});
 });
 

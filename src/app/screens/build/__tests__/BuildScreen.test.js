@@ -67,7 +67,7 @@ describe('counter badges', () => {
         expect(screen.getByText('Counter · Estes')).toHaveStyle({color: colors.onAccent});
     });
 
-    it('gives a base item the quiet badge', () => {
+    it('gives a base item the outlined badge', () => {
         expect(screen.getByText('Counter · Franco')).toHaveStyle({color: colors.text});
     });
 
