@@ -177,3 +177,13 @@ it('does not undo past a Reset', async () => {
 
     expect(store.getState().draft).toMatchObject({bans: Array(10).fill(null), enemies: Array(5).fill(null)});
 });
+
+it('keeps the first-pick question on a second tap of the same team', async () => {
+    await renderPanel();
+    await pressButtons('Enter bans', 'Fanny');
+    await pressControl('tab', /^Enemy/);
+
+    await pressControl('tab', /^Enemy/);
+
+    expect(screen.getByText('Who picks first?')).toBeOnTheScreen();
+});

@@ -42,7 +42,14 @@ export function createHeroEntry({appStore, initialSlot, onFinish}) {
             applyStep(getStepAfterFirstPick({draft: setFirstPickGroup({firstPickGroup}), slot: getSlot()}));
         },
 
-        selectGroup: (slotGroup) => applyStep(getStepAfterGroup({draft: getDraft(), slot: getSlot(), slotGroup})),
+        selectGroup(slotGroup) {
+            // A second tap on the selected tab must not dismiss the question that the first one opened.
+            const {slot, asksFirstPick} = store.getState();
+            if (!asksFirstPick || slotGroup !== slot.slotGroup) {
+                applyStep(getStepAfterGroup({draft: getDraft(), slot, slotGroup}));
+            }
+        },
+
         selectKey: (selectedKey) => store.setState({selectedKey}),
         askFirstPick: () => store.setState({asksFirstPick: true}),
     };
