@@ -30,6 +30,16 @@ describe('behind the game', () => {
         expect(screen.queryByText('Sea Halberd', {includeHiddenElements: true})).toBeNull();
     });
 
+    it('closes an open sheet', async () => {
+        const app = await renderApp();
+        await pressButtons('Reset');
+        await addEnemyOverGame(app);
+
+        await runAndSettle(app.services.appLifecycle.enterForeground);
+
+        expect(screen.queryByText('Next match')).toBeNull();
+    });
+
     it('shows changes from the panel on return', async () => {
         const app = await renderApp();
         await addEnemyOverGame(app);

@@ -1,3 +1,4 @@
+import {useEffect} from 'react';
 import {Modal, ScrollView, StyleSheet, View} from 'react-native';
 import {GestureDetector, GestureHandlerRootView, usePanGesture} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
@@ -5,6 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {scheduleOnRN} from 'react-native-worklets';
 import {Text, Touchable} from 'app/components';
 import {useLocalization} from 'app/i18n';
+import {useAppStore} from 'app/store';
 import {colors, layout, radius, sizes, spacing} from 'app/theme';
 import {Entrance} from './Entrance';
 
@@ -14,6 +16,7 @@ const DISMISS_DISTANCE = 64;
 export function Sheet({title, note, description, onClose, children}) {
     const {t} = useLocalization();
     const insets = useSafeAreaInsets();
+    const store = useAppStore();
     const dragOffset = useSharedValue(0);
     const dragStyle = useAnimatedStyle(() => ({transform: [{translateY: dragOffset.get()}]}));
     const dragGesture = usePanGesture({
@@ -26,6 +29,9 @@ export function Sheet({title, note, description, onClose, children}) {
             }
         },
     });
+
+    // The panel can change the draft that the sheet describes, so the sheet closes when the panel opens over a game.
+    useEffect(() => store.subscribe(({isAppHidden}) => isAppHidden && onClose()), [store, onClose]);
 
     return (
         <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>

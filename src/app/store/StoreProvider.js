@@ -8,7 +8,7 @@ export function StoreProvider({store, children}) {
 
     function subscribe(listener) {
         // React resubscribes a revealed view without checking for the changes that it missed.
-        listener();
+        listener(store.getState());
 
         return store.subscribe(listener);
     }
