@@ -29,7 +29,8 @@ export function BuildRoute({navigation}) {
         <BuildScreen
             onBack={goBack}
             onOpenPicker={(slot) => navigate('HeroPicker', slot)}
-            onPrepare={(heroAndLane) => navigate('PreparationEditor', heroAndLane)}
+            onAddPreparation={(heroAndLane) => navigate('PreparationEditor', heroAndLane)}
+            onEditPreparation={(preparation) => navigate('PreparationEditor', {preparation})}
         />
     );
 }

@@ -4,17 +4,19 @@ import {Button, EmptyState, ScreenHeader, SectionHeader} from 'app/components';
 import {FallbackNotice, Loadout} from 'app/components/build';
 import {useLocalization} from 'app/i18n';
 import {BuildItemList, HeroBanner, ItemSheet, Screen} from 'app/screenComponents';
-import {useCatalog, useMyBuild, useMySlot} from 'app/store';
+import {useCatalog, useMyBuild, useMySlot, useUsablePreparations} from 'app/store';
 import {spacing} from 'app/theme';
 import {findBuildItem} from 'core/build';
+import {findPreparation} from 'core/preparation';
 import {AlsoConsider} from './AlsoConsider';
 import {BuildHeader} from './BuildHeader';
 import {BuildLaneChip} from './BuildLaneChip';
 
-export function BuildScreen({onBack, onOpenPicker, onPrepare}) {
+export function BuildScreen({onBack, onOpenPicker, onAddPreparation, onEditPreparation}) {
     const {t} = useLocalization();
     const {heroesById} = useCatalog();
     const build = useMyBuild();
+    const preparations = useUsablePreparations();
     const mySlot = useMySlot();
     const [openItemId, setOpenItemId] = useState(null);
     const changeHero = () => onOpenPicker(mySlot);
@@ -33,11 +35,16 @@ export function BuildScreen({onBack, onOpenPicker, onPrepare}) {
     const changedItemCount = build.items.filter((item) => item.replacedItemId !== null).length;
     const sheetItem = findBuildItem(build, openItemId);
     const openItem = (item) => setOpenItemId(item.itemId);
+    const preparation = findPreparation(preparations, build);
     const header = (
         <BuildHeader
             isPrepared={build.isPrepared}
             onBack={onBack}
-            onPrepare={() => onPrepare({heroId: build.heroId, lane: build.lane})}
+            onPrepare={() =>
+                preparation
+                    ? onEditPreparation(preparation)
+                    : onAddPreparation({heroId: build.heroId, lane: build.lane})
+            }
             onChangeHero={changeHero}
         />
     );

@@ -133,6 +133,17 @@ describe('with a preparation', () => {
     });
 });
 
+it('moves the prepared entry when Edit changes its lane', async () => {
+    const {store} = await renderApp({draft: KAGURA_DRAFT, preparations: [createPreparation()]});
+    await pressButtons('My hero, Kagura', 'Edit preparation');
+    await pressControl('tab', 'Lane');
+    await pressControl('radio', /^Gold/);
+
+    await pressButtons('Next: emblem', 'Next: spell', 'Save');
+
+    expect(store.getState().preparations.map(({lane}) => lane)).toEqual(['gold']);
+});
+
 describe('item sheet', () => {
     beforeEach(() => openBuild({draft: LING_DRAFT}));
 
