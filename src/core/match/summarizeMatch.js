@@ -22,7 +22,7 @@ const RELATION_ORDER = ['weakTo', 'counters', null];
  * @typedef {object} LaneOpponentDetails
  * @property {boolean} isInferred False when the player chose this enemy.
  * @property {'physical' | 'magic' | 'mixed'} damageType
- * @property {string[]} counterItemIds The build's items that counter this enemy, then those of "Also consider".
+ * @property {string[]} counterItemIds The build's items that counter this enemy, with core items last.
  */
 
 /**
@@ -44,6 +44,13 @@ function compareMatchups(first, second) {
     );
 }
 
+function listCounterItemIds(build, enemyId) {
+    return build.items
+        .filter((item) => item.counteredEnemyIds.includes(enemyId))
+        .sort((first, second) => Number(first.isCore) - Number(second.isCore))
+        .map((item) => item.itemId);
+}
+
 function describeLaneOpponent({catalog, draft, build, enemies}) {
     const chosenEnemy = enemies.find(({heroId}) => heroId === draft.laneOpponentId);
     const opponent = chosenEnemy ?? enemies.find(({lane}) => lane === build.lane);
@@ -52,9 +59,7 @@ function describeLaneOpponent({catalog, draft, build, enemies}) {
         ...opponent,
         isInferred: chosenEnemy === undefined,
         damageType: catalog.heroesById.get(opponent.heroId).damageType,
-        counterItemIds: [...build.items, ...build.alsoConsider]
-            .filter((item) => item.counteredEnemyIds.includes(opponent.heroId))
-            .map((item) => item.itemId),
+        counterItemIds: listCounterItemIds(build, opponent.heroId),
     };
 }
 

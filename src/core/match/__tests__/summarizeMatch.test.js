@@ -1,6 +1,13 @@
 import {createCatalog} from 'core/content';
 import {summarizeMatch} from 'core/match';
-import {createDraft, createPack, createPreparation, createVersion1Pack} from 'test/factories';
+import {
+    BASE_ITEM_IDS,
+    createDraft,
+    createPack,
+    createPreparation,
+    createTestCatalog,
+    createVersion1Pack,
+} from 'test/factories';
 
 const PACK_OPTIONS = {
     heroes: [
@@ -106,14 +113,23 @@ describe('lane opponent', () => {
 
     it.each([
         ['an item of the build', 'estes', ['sea-halberd']],
-        ['an item to consider', 'terizla', ['tough-boots']],
         ['no item', 'ling', []],
     ])('can be countered by %s', (_, laneOpponentId, expectedItemIds) => {
         expect(summarizeDraft({laneOpponentId}).laneOpponent.counterItemIds).toEqual(expectedItemIds);
     });
 
-    it('lists an item of the build before an item to consider', () => {
-        const {laneOpponent} = summarizeDraft({enemies: ENEMY_IDS.with(1, 'rafaela'), laneOpponentId: 'rafaela'});
+    it('omits an item that is only under "Also consider"', () => {
+        expect(summarizeDraft({laneOpponentId: 'terizla'}).laneOpponent.counterItemIds).toEqual([]);
+    });
+
+    it('lists a core item after the other counter items', () => {
+        const heroes = [
+            {id: 'miya', itemIds: BASE_ITEM_IDS.with(0, 'tough-boots')},
+            ...ENEMY_IDS.map((id) => ({id, tags: ['healer', 'crowdControl']})),
+        ];
+        const draft = createDraft({allies: ['miya'], allyLanes: ['gold'], enemies: ENEMY_IDS});
+
+        const {laneOpponent} = summarizeMatch({catalog: createTestCatalog({heroes}), draft});
 
         expect(laneOpponent.counterItemIds).toEqual(['sea-halberd', 'tough-boots']);
     });
