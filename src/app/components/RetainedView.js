@@ -6,7 +6,7 @@ import {layout} from 'app/theme';
 export function RetainedView({isHidden, children}) {
     return (
         <Activity mode={isHidden ? 'hidden' : 'visible'}>
-            <View aria-hidden={isHidden} style={layout.fill}>
+            <View aria-hidden={isHidden} collapsable={false} style={layout.fill}>
                 {children}
             </View>
         </Activity>

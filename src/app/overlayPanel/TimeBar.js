@@ -12,7 +12,7 @@ export function TimeBar() {
 
     if (hasSaveFailed) {
         return (
-            <View role="alert" aria-live="assertive" style={[styles.bar, styles.failure]}>
+            <View role="alert" aria-live="assertive" collapsable={false} style={[styles.bar, styles.failure]}>
                 <IconLabel
                     icon="alert"
                     iconSize={iconSizes.xs}

@@ -1,7 +1,11 @@
-import Animated, {useReducedMotion} from 'react-native-reanimated';
+import Animated, {css, useReducedMotion} from 'react-native-reanimated';
 
 function createAnimation(durationMs, keyframes) {
-    return {animationName: keyframes, animationDuration: `${durationMs}ms`, animationTimingFunction: 'ease-out'};
+    return {
+        animationName: css.keyframes(keyframes),
+        animationDuration: `${durationMs}ms`,
+        animationTimingFunction: 'ease-out',
+    };
 }
 
 const ANIMATIONS = {

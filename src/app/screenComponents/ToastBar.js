@@ -7,7 +7,7 @@ export function ToastBar({icon, message, onUndo}) {
     const {t} = useLocalization();
 
     return (
-        <View role="alert" aria-live="polite" style={[layout.row, styles.bar]}>
+        <View role="alert" aria-live="polite" collapsable={false} style={[layout.row, styles.bar]}>
             <Icon name={icon} color="background" />
             <Text color="background" style={styles.message}>
                 {message}

@@ -12,7 +12,7 @@ export function FirstPickQuestion({onAnswer}) {
 
     return (
         <View style={[styles.question, !isLandscape && styles.portrait]}>
-            <View aria-live="polite">
+            <View aria-live="polite" collapsable={false}>
                 <Text role="heading" variant="title" style={layout.centerText}>
                     {t('panel.firstPickQuestion')}
                 </Text>

@@ -28,7 +28,10 @@ export function PickerCaption({slot, selectedKey, lastChange}) {
     }
 
     return (
-        <View aria-live="polite" style={isLandscape ? [layout.spreadRow, styles.landscape] : styles.portrait}>
+        <View
+            aria-live="polite"
+            collapsable={false}
+            style={isLandscape ? [layout.spreadRow, styles.landscape] : styles.portrait}>
             <Text variant="overline">
                 {t(selectedKey ? 'panel.startsWith' : 'panel.likelyFor', {slot: slotName, initials})}
             </Text>

@@ -6,7 +6,7 @@ import {iconSizes, layout, sizes} from 'app/theme';
 import {PointsSheet} from './PointsSheet';
 
 /** The caption of a hero's matchup points. A tap opens their explanation. */
-export function PointsNote({heroId}) {
+export function PointsNote({heroId, style}) {
     const {t, getHeroName} = useLocalization();
     const [isSheetOpen, setIsSheetOpen] = useState(false);
     const note = t('match.points.note', {hero: getHeroName(heroId)});
@@ -16,7 +16,7 @@ export function PointsNote({heroId}) {
             <Touchable
                 aria-label={`${t('match.points.title')}: ${note}`}
                 onPress={() => setIsSheetOpen(true)}
-                style={[layout.tightRow, styles.note]}>
+                style={[layout.tightRow, styles.note, style]}>
                 <Text variant="caption" color="muted" style={layout.shrink}>
                     {note}
                 </Text>

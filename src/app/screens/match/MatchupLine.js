@@ -25,16 +25,19 @@ export function MatchupLine({relation, matchups}) {
                 label={t(`match.relations.${textKey}`)}
                 style={[styles.relation, {width: RELATION_WIDTH * fontScale}]}
             />
-            <View style={[layout.wrap, layout.fill, styles.enemies]}>
-                {matchups.map(({heroId, points}) => (
-                    <View key={heroId} style={[layout.tightRow, styles.enemy]}>
-                        <HeroIcon heroId={heroId} size={gameIconSizes.strip} />
-                        <Text variant="label" color={relation === null ? 'secondary' : 'text'} style={styles.name}>
-                            {getHeroName(heroId)}
-                        </Text>
-                        <MatchupPoints points={points} />
-                    </View>
-                ))}
+            {/* Yoga resolves a percentage minWidth against the grandparent, so the wrapping view needs a parent. */}
+            <View style={layout.fill}>
+                <View style={[layout.wrap, styles.enemies]}>
+                    {matchups.map(({heroId, points}) => (
+                        <View key={heroId} style={[layout.tightRow, styles.enemy]}>
+                            <HeroIcon heroId={heroId} size={gameIconSizes.strip} />
+                            <Text variant="label" color={relation === null ? 'secondary' : 'text'} style={styles.name}>
+                                {getHeroName(heroId)}
+                            </Text>
+                            <MatchupPoints points={points} />
+                        </View>
+                    ))}
+                </View>
             </View>
         </View>
     );

@@ -19,7 +19,7 @@ export function MatchupSection({match}) {
         <MatchSection
             headerStyle={styles.header}
             title={t('match.matchups')}
-            accessory={match.hasPoints && <PointsNote heroId={build.heroId} />}>
+            accessory={match.hasPoints && <PointsNote heroId={build.heroId} style={styles.pointsNote} />}>
             <LaneOpponentCard opponent={laneOpponent} lane={build.lane} onPress={() => setIsSheetOpen(true)} />
             {RELATIONS.map((relation) => (
                 <MatchupLine
@@ -35,4 +35,5 @@ export function MatchupSection({match}) {
 
 const styles = StyleSheet.create({
     header: {flexWrap: 'nowrap', minHeight: sizes.touchTarget, paddingTop: 0, paddingBottom: 0},
+    pointsNote: {flex: 1, justifyContent: 'flex-end'},
 });

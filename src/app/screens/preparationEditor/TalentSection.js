@@ -22,7 +22,10 @@ export function TalentSection({resolvedForm, onChangeTalents}) {
     return (
         <>
             <SectionHeader title={t('preparation.talents.title')}>
-                <Text aria-live="polite" variant="caption" color={hasIncompleteTalents ? 'accent' : 'muted'}>
+                <Text
+                    accessibilityLiveRegion="polite"
+                    variant="caption"
+                    color={hasIncompleteTalents ? 'accent' : 'muted'}>
                     {t(hasIncompleteTalents ? 'preparation.talents.incomplete' : 'preparation.talents.optional')}
                 </Text>
             </SectionHeader>
