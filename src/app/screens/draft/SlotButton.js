@@ -11,7 +11,7 @@ export function SlotButton({slot, ...touchableProps}) {
     const longPressGesture = useLongPressGesture({disableReanimated: true, onActivate: handleClear});
 
     return (
-        <GestureDetector gesture={longPressGesture} touchAction="pan-y">
+        <GestureDetector gesture={longPressGesture}>
             <Touchable
                 // Without its own handler, Pressable reports a press after a long press. A second clear is a no-op.
                 onLongPress={handleClear}
