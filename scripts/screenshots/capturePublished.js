@@ -4,11 +4,11 @@ import sharp from 'sharp';
 import {captureScreen, isPanelScene, openScene, showVariant} from './openScene';
 
 const SCENE_NAMES_BY_OUTPUT_PATH = {
-    'docs/screenshots/draft.webp': 'draft',
+    'docs/screenshots/draft.webp': 'draft-my-heroes',
     'docs/screenshots/build.webp': 'build',
-    'docs/screenshots/picker.webp': 'picker',
     'docs/screenshots/tier-list.webp': 'tier-list',
-    'docs/screenshots/panel-picker.webp': 'panel-picker',
+    'docs/screenshots/hero.webp': 'tier-list-hero',
+    'docs/screenshots/panel-match.webp': 'panel-build',
     'src/app/assets/overlay.webp': 'panel',
 };
 
