@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import {useMatch} from 'app/hooks/useMatch';
-import {useMyBuild} from 'app/store';
+import {useAppState, useMyBuild} from 'app/store';
 import {findBuildItem} from 'core/build';
+import {isMatchReady} from 'core/match';
 import {usePanelLayout} from '../usePanelLayout';
 import {LandscapeBuildPage} from './buildPage/LandscapeBuildPage';
 import {PortraitBuildPage} from './buildPage/PortraitBuildPage';
@@ -14,13 +14,13 @@ import {NoBuildPage} from './NoBuildPage';
 export function MatchView({router}) {
     const BuildPage = usePanelLayout().isLandscape ? LandscapeBuildPage : PortraitBuildPage;
     const build = useMyBuild();
-    const match = useMatch();
+    const hasMatchup = useAppState(({draft}) => isMatchReady(draft));
     const [selectedPage, setSelectedPage] = useState('build');
     const [openItemId, setOpenItemId] = useState(null);
 
     // The app or a new pack can change the draft while this view is open, which may remove the item or the match.
     const openItem = build && findBuildItem(build, openItemId);
-    const page = match === null ? 'build' : selectedPage;
+    const page = hasMatchup ? selectedPage : 'build';
 
     if (openItem) {
         return <ItemPage build={build} item={openItem} onOpenItem={setOpenItemId} onBack={() => setOpenItemId(null)} />;
@@ -28,10 +28,10 @@ export function MatchView({router}) {
 
     return (
         <>
-            <MatchHeader router={router} page={page} hasMatchup={match !== null} onSelectPage={setSelectedPage} />
+            <MatchHeader router={router} page={page} hasMatchup={hasMatchup} onSelectPage={setSelectedPage} />
             {build === null && <NoBuildPage router={router} />}
             {build !== null && page === 'build' && <BuildPage build={build} onOpenItem={setOpenItemId} />}
-            {page === 'matchup' && <MatchupPage match={match} />}
+            {page === 'matchup' && <MatchupPage />}
         </>
     );
 }

@@ -1,4 +1,5 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {useMatch} from 'app/hooks/useMatch';
 import {colors, layout, spacing} from 'app/theme';
 import {usePanelLayout} from '../../usePanelLayout';
 import {DamageSummary} from './DamageSummary';
@@ -8,7 +9,9 @@ import {EnemyList} from './EnemyList';
 const SIDE_WIDTH = 164;
 const SMALL_SIDE_WIDTH = 132;
 
-export function MatchupPage({match}) {
+/** Requires a draft for which `isMatchReady` is true. */
+export function MatchupPage() {
+    const match = useMatch();
     const {width, isLandscape, isSmall} = usePanelLayout();
     const summaries = (
         <>
